@@ -1,0 +1,50 @@
+import type { ExerciseId } from './exercises';
+import type { WorkoutSet } from './schemas';
+import { getWeightKg, type Load } from './weights';
+
+/** Epley's formula overestimates on longer sets. */
+export const MAX_ONE_REP_MAX_REPS = 12;
+
+const RECORD_KINDS = ['heaviest', 'oneRepMax', 'mostReps'] as const;
+export type RecordKind = (typeof RECORD_KINDS)[number];
+
+export interface SetResult extends Load {
+  reps: number;
+}
+
+/** The best set of each kind. A kind is absent when no set qualifies, as `heaviest` is without weights. */
+export type ExerciseRecords = Partial<Record<RecordKind, SetResult>>;
+export type RecordsByExercise = Partial<Record<ExerciseId, ExerciseRecords>>;
+
+/** Epley's estimate. A single is its own maximum, and a set that does not qualify gives 0. */
+export function estimateOneRepMaxKg(set: SetResult): number {
+  if (set.reps === 0 || set.reps > MAX_ONE_REP_MAX_REPS) return 0;
+  return set.reps === 1 ? getWeightKg(set) : getWeightKg(set) * (1 + set.reps / 30);
+}
+
+const RECORD_MEASURES: Record<RecordKind, (set: SetResult) => number> = {
+  heaviest: getWeightKg,
+  oneRepMax: estimateOneRepMaxKg,
+  mostReps: (set) => set.reps,
+};
+
+/**
+ * Returns the ids of the `sets` of one workout that beat a record. An exercise missing from
+ * `earlierRecords` is in its first workout and marks none.
+ */
+export function findRecordSetIds(sets: WorkoutSet[], earlierRecords: RecordsByExercise): Set<string> {
+  const recordSetIds = new Set<string>();
+  const currentRecords = { ...earlierRecords };
+  for (const set of sets) {
+    for (const kind of RECORD_KINDS) {
+      const records = currentRecords[set.exerciseId];
+      if (!records || set.reps === 0) continue;
+      const record = records[kind];
+      if (RECORD_MEASURES[kind](set) > (record ? RECORD_MEASURES[kind](record) : 0)) {
+        if (record) recordSetIds.add(set.id);
+        currentRecords[set.exerciseId] = { ...records, [kind]: set };
+      }
+    }
+  }
+  return recordSetIds;
+}

@@ -1,0 +1,100 @@
+import * as v from 'valibot';
+
+import { COUNT_MODES, EXERCISE_IDS, type ExerciseId } from './exercises';
+
+export const MAX_REPS = 200;
+export const MAX_WEIGHT = 999.5;
+export const WEIGHT_RESOLUTION = 0.5;
+export const MIN_REST_SECONDS = 15;
+export const MAX_REST_SECONDS = 300;
+export const REST_STEP_SECONDS = 15;
+export const MAX_NOTE_LENGTH = 100;
+export const MAX_UTC_OFFSET_MINUTES = 18 * 60;
+
+export const WEIGHT_UNITS = ['kg', 'lb'] as const;
+export const SENSITIVITIES = ['low', 'normal', 'high'] as const;
+
+function createIntegerSchema(minimum: number, maximum: number) {
+  return v.pipe(v.number(), v.integer(), v.minValue(minimum), v.maxValue(maximum));
+}
+
+const IdSchema = v.pipe(v.string(), v.nonEmpty());
+
+/** Exactly the output of `Date.toISOString()`, so that text order equals time order. */
+const TimestampSchema = v.pipe(
+  v.string(),
+  v.check((text) => new Date(text).toJSON() === text, 'Expected a UTC timestamp with milliseconds'),
+);
+
+const WeightSchema = v.nullable(
+  v.pipe(v.number(), v.minValue(0), v.maxValue(MAX_WEIGHT), v.multipleOf(WEIGHT_RESOLUTION)),
+);
+const WeightUnitSchema = v.picklist(WEIGHT_UNITS);
+const RestSecondsSchema = createIntegerSchema(MIN_REST_SECONDS, MAX_REST_SECONDS);
+const CountModeSchema = v.picklist(COUNT_MODES);
+
+export const ExerciseIdSchema = v.picklist(EXERCISE_IDS);
+
+export const WorkoutSetSchema = v.object({
+  id: IdSchema,
+  workoutId: IdSchema,
+  exerciseId: ExerciseIdSchema,
+  /** Sort key within the workout. Deleting a set leaves a gap. */
+  order: createIntegerSchema(0, Number.MAX_SAFE_INTEGER),
+  reps: createIntegerSchema(0, MAX_REPS),
+  weight: WeightSchema,
+  unit: WeightUnitSchema,
+  startedAt: TimestampSchema,
+  /** Null while the set is running. */
+  endedAt: v.nullable(TimestampSchema),
+  /** Recovery after process death ends a running set at this time. */
+  lastRepAt: v.nullable(TimestampSchema),
+  restSeconds: RestSecondsSchema,
+  countMode: CountModeSchema,
+  edited: v.boolean(),
+  /** The sensor stopped for a while during the set, so reps may be missing. */
+  hasSampleGap: v.boolean(),
+});
+
+/** A workout without its sets. */
+export const WorkoutHeaderSchema = v.object({
+  id: IdSchema,
+  status: v.picklist(['active', 'saved']),
+  startedAt: TimestampSchema,
+  /** Local time minus UTC where and when the workout started: 60 for UTC+1. */
+  utcOffsetMinutes: createIntegerSchema(-MAX_UTC_OFFSET_MINUTES, MAX_UTC_OFFSET_MINUTES),
+  endedAt: v.nullable(TimestampSchema),
+  note: v.nullable(v.pipe(v.string(), v.maxLength(MAX_NOTE_LENGTH))),
+  /** Both are set from End set until the next set starts, also after the rest has reached zero. */
+  restStartedAt: v.nullable(TimestampSchema),
+  restEndsAt: v.nullable(TimestampSchema),
+});
+
+/** What the next set of an exercise starts with. */
+export const ExercisePreferenceSchema = v.object({
+  exerciseId: ExerciseIdSchema,
+  restSeconds: RestSecondsSchema,
+  lastWeight: WeightSchema,
+  unit: WeightUnitSchema,
+  countMode: CountModeSchema,
+});
+
+export const SettingsSchema = v.object({
+  unit: WeightUnitSchema,
+  haptics: v.boolean(),
+  sound: v.boolean(),
+  sensitivity: v.picklist(SENSITIVITIES),
+});
+
+export type WeightUnit = (typeof WEIGHT_UNITS)[number];
+export type Sensitivity = (typeof SENSITIVITIES)[number];
+export type WorkoutSet = v.InferOutput<typeof WorkoutSetSchema>;
+export type WorkoutHeader = v.InferOutput<typeof WorkoutHeaderSchema>;
+export type ExercisePreference = v.InferOutput<typeof ExercisePreferenceSchema>;
+export type ExercisePreferences = Partial<Record<ExerciseId, ExercisePreference>>;
+export type Settings = v.InferOutput<typeof SettingsSchema>;
+
+export interface Workout extends WorkoutHeader {
+  /** Sorted by `order`. Only the last set of an active workout can be running. */
+  sets: WorkoutSet[];
+}

@@ -1,0 +1,39 @@
+import { match } from 'ts-pattern';
+
+import type { Workout, WorkoutSet } from './schemas';
+import type { Load } from './weights';
+
+/** A manual change to an active or a saved workout. */
+export type WorkoutEdit =
+  | { type: 'changeReps'; setId: string; reps: number }
+  | { type: 'changeLoad'; setId: string; load: Load }
+  | { type: 'deleteSet'; setId: string }
+  | { type: 'restoreSet'; set: WorkoutSet }
+  | { type: 'confirmSet'; setId: string }
+  | { type: 'changeNote'; note: string };
+
+function updateSet(workout: Workout, setId: string, changes: Partial<WorkoutSet>): Workout {
+  return { ...workout, sets: workout.sets.map((set) => (set.id === setId ? { ...set, ...changes } : set)) };
+}
+
+function removeSet(sets: WorkoutSet[], setId: string): WorkoutSet[] {
+  return sets.filter((set) => set.id !== setId);
+}
+
+export function applyWorkoutEdit(workout: Workout, edit: WorkoutEdit): Workout {
+  return match(edit)
+    .with({ type: 'changeReps' }, ({ setId, reps }) =>
+      updateSet(workout, setId, { reps, edited: true, hasSampleGap: false }),
+    )
+    .with({ type: 'changeLoad' }, ({ setId, load }) =>
+      updateSet(workout, setId, { weight: load.weight, unit: load.unit, edited: true }),
+    )
+    .with({ type: 'confirmSet' }, ({ setId }) => updateSet(workout, setId, { hasSampleGap: false }))
+    .with({ type: 'deleteSet' }, ({ setId }) => ({ ...workout, sets: removeSet(workout.sets, setId) }))
+    .with({ type: 'restoreSet' }, ({ set }) => ({
+      ...workout,
+      sets: [set, ...removeSet(workout.sets, set.id)].sort((first, second) => first.order - second.order),
+    }))
+    .with({ type: 'changeNote' }, ({ note }) => ({ ...workout, note: note.trim() || null }))
+    .exhaustive();
+}

@@ -1,0 +1,5 @@
+export type Unsubscribe = () => void;
+
+export interface Subscribable<Event> {
+  subscribe(listener: (event: Event) => void): Unsubscribe;
+}
