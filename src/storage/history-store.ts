@@ -3,6 +3,7 @@ import type { LocalStart } from '../domain/local-time';
 import type { ExerciseRecords, RecordsByExercise } from '../domain/records';
 import type { Workout, WorkoutSet } from '../domain/schemas';
 import type { WorkoutEdit } from '../domain/workout-edits';
+import type { Subscribable } from '../services/subscription';
 
 export interface PageCursor {
   startedAt: string;
@@ -46,8 +47,11 @@ export interface ProgressPoint extends LocalStart {
   topReps: number;
 }
 
-/** Saved workouts. Every method leaves invalid rows out of its result and keeps them on disk. */
-export interface HistoryStore {
+/**
+ * Saved workouts. Every method leaves invalid rows out of its result and keeps them on disk.
+ * Subscribers are notified after each commit.
+ */
+export interface HistoryStore extends Subscribable<void> {
   /** Adds the workouts whose ids are not stored yet, all in one transaction. Resolves to their number. */
   insertWorkouts(workouts: Workout[], onProgress?: (processedCount: number) => void): Promise<number>;
   /** Applies `edit` with `applyWorkoutEdit` in one transaction. Does nothing for an unknown id. */
