@@ -1,0 +1,5 @@
+import { Platform } from 'react-native';
+
+export function isWatch(): boolean {
+  return Platform.OS === 'android' && Platform.constants.uiMode === 'watch';
+}
