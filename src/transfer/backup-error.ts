@@ -1,0 +1,20 @@
+type BackupErrorReason =
+  | 'too-large'
+  | 'unreadable'
+  | 'empty'
+  | 'truncated'
+  | 'foreign'
+  | 'newer-version'
+  | 'invalid-value'
+  | 'duplicate-id';
+
+/** The picked file cannot be restored. Nothing has been written. */
+export class BackupError extends Error {
+  constructor(
+    readonly reason: BackupErrorReason,
+    readonly userMessage: string,
+    options?: ErrorOptions,
+  ) {
+    super(`Cannot restore the backup file: ${reason}.`, options);
+  }
+}

@@ -1,0 +1,36 @@
+import type { ExercisePreferences, Settings, Workout } from '../domain/schemas';
+import { BACKUP_FORMAT, BACKUP_VERSION, SET_FIELDS } from './backup-format';
+import { exportHistory, type ExportReport, type ExportRequest } from './history-export';
+
+interface BackupRequest extends ExportRequest {
+  settings: Settings;
+  preferences: ExercisePreferences;
+}
+
+/** The JSON document up to the opening bracket of `workouts`, whose elements are streamed. */
+function formatHeader({ settings, preferences }: BackupRequest): string {
+  return [
+    `{"format":"${BACKUP_FORMAT}"`,
+    `"version":${BACKUP_VERSION}`,
+    `"settings":${JSON.stringify(settings)}`,
+    `"preferences":${JSON.stringify(Object.values(preferences))}`,
+    '"workouts":[',
+  ].join(',\n');
+}
+
+function formatWorkout({ sets, ...header }: Workout, workoutIndex: number): string {
+  const separator = workoutIndex === 0 ? '\n' : ',\n';
+  const setRows = sets.map((set) => SET_FIELDS.map((field) => set[field]));
+  return separator + JSON.stringify({ ...header, sets: setRows });
+}
+
+export function exportBackup(request: BackupRequest): Promise<ExportReport> {
+  return exportHistory(request, {
+    baseName: 'workout-backup',
+    extension: 'json',
+    mimeType: 'application/json',
+    header: formatHeader(request),
+    formatWorkout,
+    footer: '\n]}\n',
+  });
+}

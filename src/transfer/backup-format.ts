@@ -1,0 +1,27 @@
+import type { WorkoutSet } from '../domain/schemas';
+
+export const BACKUP_FORMAT = 'watch-workout-counter-backup';
+export const BACKUP_VERSION = 1;
+
+/** A restore holds the whole file in memory. 10,000 workouts of 20 sets take about 36 MB. */
+export const MAX_BACKUP_SIZE_MB = 50;
+
+/**
+ * A set is written as an array of these fields, which halves the file. It has no `workoutId`, because it
+ * belongs to the workout that contains it. Changing this list requires a new `BACKUP_VERSION`.
+ */
+export const SET_FIELDS = [
+  'id',
+  'exerciseId',
+  'order',
+  'reps',
+  'weight',
+  'unit',
+  'startedAt',
+  'endedAt',
+  'lastRepAt',
+  'restSeconds',
+  'countMode',
+  'edited',
+  'hasSampleGap',
+] as const satisfies (keyof WorkoutSet)[];
