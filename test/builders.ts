@@ -1,14 +1,11 @@
 import type { Workout, WorkoutSet } from '../src/domain/schemas';
+import { shiftTimestamp } from '../src/domain/timestamps';
 
 const DEFAULT_WORKOUT_ID = 'workout-1';
 const DEFAULT_STARTED_AT = '2027-01-06T17:00:00.000Z';
 const SET_INTERVAL_MS = 120_000;
 const SET_DURATION_MS = 30_000;
 const WORKOUT_DURATION_MS = 45 * 60_000;
-
-function addMilliseconds(timestamp: string, durationMs: number): string {
-  return new Date(Date.parse(timestamp) + durationMs).toJSON();
-}
 
 /** An ended set: 8 reps of Bench Press at 60 kg. */
 export function createSet(overrides: Partial<WorkoutSet> = {}): WorkoutSet {
@@ -22,7 +19,7 @@ export function createSet(overrides: Partial<WorkoutSet> = {}): WorkoutSet {
     weight: 60,
     unit: 'kg',
     startedAt,
-    endedAt: addMilliseconds(startedAt, SET_DURATION_MS),
+    endedAt: shiftTimestamp(startedAt, SET_DURATION_MS),
     lastRepAt: null,
     restSeconds: 90,
     countMode: 'auto',
@@ -45,7 +42,7 @@ export function createWorkout({ sets = [{}], ...overrides }: WorkoutOverrides = 
     status,
     startedAt,
     utcOffsetMinutes: 0,
-    endedAt: status === 'saved' ? addMilliseconds(startedAt, WORKOUT_DURATION_MS) : null,
+    endedAt: status === 'saved' ? shiftTimestamp(startedAt, WORKOUT_DURATION_MS) : null,
     note: null,
     restStartedAt: null,
     restEndsAt: null,
@@ -53,7 +50,7 @@ export function createWorkout({ sets = [{}], ...overrides }: WorkoutOverrides = 
     sets: sets.map((set, order) =>
       createSet({
         order,
-        startedAt: addMilliseconds(startedAt, order * SET_INTERVAL_MS),
+        startedAt: shiftTimestamp(startedAt, order * SET_INTERVAL_MS),
         ...set,
         workoutId: id,
       }),

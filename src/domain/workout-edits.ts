@@ -1,6 +1,7 @@
 import { match } from 'ts-pattern';
+import * as v from 'valibot';
 
-import type { Workout, WorkoutSet } from './schemas';
+import { type Workout, WorkoutHeaderSchema, type WorkoutSet, WorkoutSetSchema } from './schemas';
 import type { Load } from './weights';
 
 /** A manual change to an active or a saved workout. */
@@ -12,7 +13,18 @@ export type WorkoutEdit =
   | { type: 'confirmSet'; setId: string }
   | { type: 'changeNote'; note: string };
 
-function updateSet(workout: Workout, setId: string, changes: Partial<WorkoutSet>): Workout {
+/** Throws a `ValiError` when a value of `edit` is outside its range. */
+export function validateWorkoutEdit(edit: WorkoutEdit): void {
+  match(edit)
+    .with({ type: 'changeReps' }, ({ reps }) => v.parse(WorkoutSetSchema.entries.reps, reps))
+    .with({ type: 'changeLoad' }, ({ load }) => v.parse(WorkoutSetSchema.entries.weight, load.weight))
+    .with({ type: 'restoreSet' }, ({ set }) => v.parse(WorkoutSetSchema, set))
+    .with({ type: 'changeNote' }, ({ note }) => v.parse(WorkoutHeaderSchema.entries.note, note.trim()))
+    .with({ type: 'deleteSet' }, { type: 'confirmSet' }, () => undefined)
+    .exhaustive();
+}
+
+export function updateSet(workout: Workout, setId: string, changes: Partial<WorkoutSet>): Workout {
   return { ...workout, sets: workout.sets.map((set) => (set.id === setId ? { ...set, ...changes } : set)) };
 }
 
