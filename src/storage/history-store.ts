@@ -22,6 +22,13 @@ export interface PageRequest {
   order: 'newest-first' | 'oldest-first';
 }
 
+export interface RowCounts {
+  /** Valid workouts. */
+  workoutCount: number;
+  /** Invalid workouts, invalid sets, and sets whose workout has no row. */
+  invalidRowCount: number;
+}
+
 /** One exercise's sets in one workout, without zero-rep sets. */
 export interface Performance extends LocalStart {
   sets: WorkoutSet[];
@@ -62,7 +69,8 @@ export interface HistoryStore extends Subscribable<void> {
   /** Returns those of `workoutIds` that have a row, valid or not. */
   findStoredIds(workoutIds: string[]): Promise<Set<string>>;
   listWorkouts(request: PageRequest): Promise<WorkoutPage>;
-  countRows(): Promise<{ workoutCount: number; invalidRowCount: number }>;
+  /** Reads every row, so its time grows with the history. */
+  countRows(): Promise<RowCounts>;
   /** Days that have workouts, between two YYYY-MM-DD dates inclusive. */
   listDayTotals(firstLocalDate: string, lastLocalDate: string): Promise<DayTotals[]>;
   getLastPerformances(): Promise<Partial<Record<ExerciseId, Performance>>>;

@@ -1,0 +1,73 @@
+import type { SQLiteDatabase } from 'expo-sqlite';
+import {
+  createExpoSqlitePersister,
+  type ExpoSqlitePersister,
+} from 'tinybase/persisters/persister-expo-sqlite';
+import { createStore, type Store } from 'tinybase/store';
+
+import type { Databases, SqlDatabase } from '../services/databases';
+import { createTaskQueue, loadDatabase } from './connection';
+import type { CurrentStateStore } from './current-state-store';
+import { checkSchemaVersion, readTables, writeTables } from './current-state-tables';
+import { DatabaseError } from './database-error';
+
+function createPersister(store: Store, database: SqlDatabase): ExpoSqlitePersister {
+  return createExpoSqlitePersister(
+    store,
+    // Explicit loads and saves call only `getAllAsync`.
+    database as SQLiteDatabase,
+    { mode: 'json', storeTableName: 'tinybase', storeColumnName: 'store' },
+    undefined,
+    // `load` and `save` resolve after a failure unless this handler throws.
+    (error) => {
+      throw error;
+    },
+  );
+}
+
+async function hasTables(database: SqlDatabase): Promise<boolean> {
+  const rows = await database.getAllAsync('SELECT name FROM sqlite_schema', []);
+  return rows.length > 0;
+}
+
+/** The file has only a few pages, so each launch can check all of them. */
+async function checkIntegrity(database: SqlDatabase): Promise<void> {
+  const intactRows = await database.getAllAsync(
+    "SELECT 1 FROM tinybase, pragma_quick_check WHERE json_valid(store) AND quick_check = 'ok'",
+    [],
+  );
+  if (intactRows.length !== 1) throw new DatabaseError('current-state', 'corrupt');
+}
+
+/** Writes nothing. Rejects with a DatabaseError when the file cannot be used. */
+export function openCurrentStateStore(databases: Databases): Promise<CurrentStateStore> {
+  return loadDatabase(databases, 'current-state', async (database) => {
+    // The store has no tinybase schema, which would erase invalid rows on the next save.
+    const store = createStore();
+    const persister = createPersister(store, database);
+    const queue = createTaskQueue(database, 'current-state');
+
+    try {
+      // The persister reports an error when it loads a new database.
+      if (await hasTables(database)) {
+        await checkIntegrity(database);
+        await persister.load();
+        checkSchemaVersion(store);
+      }
+    } catch (error) {
+      await persister.destroy();
+      throw error;
+    }
+    const { state: initialState, hiddenContent } = readTables(store);
+
+    return {
+      initialState,
+      write: (state) =>
+        queue.write(async () => {
+          writeTables(store, state, hiddenContent);
+          await persister.save();
+        }),
+      close: () => queue.close().finally(() => persister.destroy()),
+    };
+  });
+}
