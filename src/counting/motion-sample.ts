@@ -6,3 +6,6 @@ export interface MotionSample {
   ay: number;
   az: number;
 }
+
+/** Standard gravity: the size of 1 g. */
+export const GRAVITY_M_PER_S2 = 9.80665;

@@ -1,0 +1,107 @@
+import type { MotionSample } from '../../src/counting/motion-sample';
+import type { ExerciseId } from '../../src/domain/exercises';
+import { EXERCISE_MODELS } from './exercise-models';
+import {
+  createHold,
+  createMove,
+  createRandomGenerator,
+  getMinimumJerkProgress,
+  getTotalDurationMs,
+  sampleMotion,
+  WATCH_VIEWING_POSE,
+  type MotionSegment,
+  type SensorOptions,
+} from './wrist-motion';
+
+export interface SyntheticSetOptions extends SensorOptions {
+  exerciseId: ExerciseId;
+  repCount: number;
+  /** Mean time in motion per rep. */
+  repDurationMs?: number;
+  /** Share of the exercise's full range of motion that each rep covers. */
+  rangeOfMotion?: number;
+  /** A rest in the start position, after the rep numbered `afterRep` (from 1). */
+  pause?: { afterRep: number; durationMs: number };
+  /** Factor on the duration of the last rep's lifting phase. */
+  lastLiftSlowdown?: number;
+}
+
+/** Lifting takes a little less of a rep than lowering. */
+const CONCENTRIC_SHARE = 0.45;
+const INTER_REP_HOLD_SHARE = 0.1;
+const DURATION_VARIATION = 0.08;
+const RANGE_VARIATION = 0.04;
+
+/** Simulates a whole set: reaching for the weight, unracking, the reps, racking and raising the watch. */
+export function createSyntheticSet(options: SyntheticSetOptions): MotionSample[] {
+  const { exerciseId } = options;
+  return sampleMotion(
+    [...createSetUp(exerciseId), ...createReps(options).flat(), ...createRacking(exerciseId)],
+    options,
+  );
+}
+
+/** Returns the time at which each rep of `createSyntheticSet(options)` is back in the start position. */
+export function getSyntheticRepEndTimesMs(options: SyntheticSetOptions): number[] {
+  let elapsedMs = getTotalDurationMs(createSetUp(options.exerciseId));
+  return createReps(options).map((segments) => {
+    elapsedMs += getTotalDurationMs(segments);
+    return elapsedMs;
+  });
+}
+
+function createSetUp(exerciseId: ExerciseId): MotionSegment[] {
+  const { getPose, rackPose } = EXERCISE_MODELS[exerciseId];
+  return [
+    createHold(WATCH_VIEWING_POSE, 300),
+    createMove(WATCH_VIEWING_POSE, rackPose, 1400),
+    createHold(rackPose, 700),
+    createMove(rackPose, getPose(0), 1200),
+    createHold(getPose(0), 700),
+  ];
+}
+
+function createReps(options: SyntheticSetOptions): MotionSegment[][] {
+  const {
+    repCount,
+    repDurationMs = 2400,
+    rangeOfMotion = 1,
+    pause,
+    lastLiftSlowdown = 1,
+    seed = 1,
+  } = options;
+  const { getPose, isConcentricFirst } = EXERCISE_MODELS[options.exerciseId];
+  const getRandom = createRandomGenerator(seed);
+
+  return Array.from({ length: repCount }, (_, index): MotionSegment[] => {
+    const durationMs = repDurationMs * (1 + DURATION_VARIATION * getRandom());
+    const range = rangeOfMotion * (1 + RANGE_VARIATION * getRandom());
+    const concentricMs = durationMs * CONCENTRIC_SHARE * (index === repCount - 1 ? lastLiftSlowdown : 1);
+    const eccentricMs = durationMs * (1 - CONCENTRIC_SHARE);
+    return [
+      createHold(
+        getPose(0),
+        pause?.afterRep === index ? pause.durationMs : durationMs * INTER_REP_HOLD_SHARE,
+      ),
+      {
+        durationMs: isConcentricFirst ? concentricMs : eccentricMs,
+        getPose: (fraction) => getPose(range * getMinimumJerkProgress(fraction)),
+      },
+      {
+        durationMs: isConcentricFirst ? eccentricMs : concentricMs,
+        getPose: (fraction) => getPose(range * (1 - getMinimumJerkProgress(fraction))),
+      },
+    ];
+  });
+}
+
+function createRacking(exerciseId: ExerciseId): MotionSegment[] {
+  const { getPose, rackPose } = EXERCISE_MODELS[exerciseId];
+  return [
+    createHold(getPose(0), 700),
+    createMove(getPose(0), rackPose, 1200),
+    createHold(rackPose, 500),
+    createMove(rackPose, WATCH_VIEWING_POSE, 1400),
+    createHold(WATCH_VIEWING_POSE, 700),
+  ];
+}
