@@ -21,7 +21,7 @@ function isCorruption(error: unknown): boolean {
 
 /** Opens a database and passes it to `load`. Any failure closes it and rejects with a DatabaseError. */
 export async function loadDatabase<Result>(
-  databases: Databases,
+  databases: Pick<Databases, 'open'>,
   name: DatabaseName,
   load: (database: SqlDatabase) => Promise<Result>,
 ): Promise<Result> {

@@ -40,7 +40,7 @@ async function checkIntegrity(database: SqlDatabase): Promise<void> {
 }
 
 /** Writes nothing. Rejects with a DatabaseError when the file cannot be used. */
-export function openCurrentStateStore(databases: Databases): Promise<CurrentStateStore> {
+export function openCurrentStateStore(databases: Pick<Databases, 'open'>): Promise<CurrentStateStore> {
   return loadDatabase(databases, 'current-state', async (database) => {
     // The store has no tinybase schema, which would erase invalid rows on the next save.
     const store = createStore();

@@ -52,7 +52,7 @@ function createHistoryStore(database: SqlDatabase, queue: TaskQueue): HistorySto
  * schema, so `onDamage` reports, once, the corruption that a later query meets.
  */
 export function openHistoryStore(
-  databases: Databases,
+  databases: Pick<Databases, 'open'>,
   onDamage: (error: DatabaseError) => void,
 ): Promise<HistoryStore> {
   return loadDatabase(databases, 'history', async (database) => {
