@@ -5,6 +5,9 @@ import { getWeightKg, type Load } from './weights';
 /** Epley's formula overestimates on longer sets. */
 export const MAX_ONE_REP_MAX_REPS = 12;
 
+/** Equal estimates, such as those of 100 kg × 3 and 82.5 kg × 10, can differ by floating-point error. */
+const MEASURE_TOLERANCE = 1e-9;
+
 const RECORD_KINDS = ['heaviest', 'oneRepMax', 'mostReps'] as const;
 export type RecordKind = (typeof RECORD_KINDS)[number];
 
@@ -28,23 +31,38 @@ const RECORD_MEASURES: Record<RecordKind, (set: SetResult) => number> = {
   mostReps: (set) => set.reps,
 };
 
+function findImprovedKinds(records: ExerciseRecords, set: SetResult): RecordKind[] {
+  if (set.reps === 0) return [];
+  return RECORD_KINDS.filter((kind) => {
+    const record = records[kind];
+    return RECORD_MEASURES[kind](set) - (record ? RECORD_MEASURES[kind](record) : 0) > MEASURE_TOLERANCE;
+  });
+}
+
+/** Returns the records after `sets`. Of equal sets, the earlier one keeps the record. */
+export function updateRecords(records: RecordsByExercise, sets: WorkoutSet[]): RecordsByExercise {
+  const updatedRecords = { ...records };
+  for (const { exerciseId, weight, unit, reps } of sets) {
+    const result = { weight, unit, reps };
+    for (const kind of findImprovedKinds(updatedRecords[exerciseId] ?? {}, result)) {
+      updatedRecords[exerciseId] = { ...updatedRecords[exerciseId], [kind]: result };
+    }
+  }
+  return updatedRecords;
+}
+
 /**
  * Returns the ids of the `sets` of one workout that beat a record. An exercise missing from
  * `earlierRecords` is in its first workout and marks none.
  */
 export function findRecordSetIds(sets: WorkoutSet[], earlierRecords: RecordsByExercise): Set<string> {
   const recordSetIds = new Set<string>();
-  const currentRecords = { ...earlierRecords };
+  let currentRecords = earlierRecords;
   for (const set of sets) {
-    for (const kind of RECORD_KINDS) {
-      const records = currentRecords[set.exerciseId];
-      if (!records || set.reps === 0) continue;
-      const record = records[kind];
-      if (RECORD_MEASURES[kind](set) > (record ? RECORD_MEASURES[kind](record) : 0)) {
-        if (record) recordSetIds.add(set.id);
-        currentRecords[set.exerciseId] = { ...records, [kind]: set };
-      }
-    }
+    const records = currentRecords[set.exerciseId];
+    if (!records) continue;
+    if (findImprovedKinds(records, set).some((kind) => records[kind])) recordSetIds.add(set.id);
+    currentRecords = updateRecords(currentRecords, [set]);
   }
   return recordSetIds;
 }

@@ -18,11 +18,24 @@ function createIntegerSchema(minimum: number, maximum: number) {
   return v.pipe(v.number(), v.integer(), v.minValue(minimum), v.maxValue(maximum));
 }
 
-const IdSchema = v.pipe(v.string(), v.nonEmpty());
+/** SQLite cuts text at NUL, and cannot encode a lone surrogate, such as half of a truncated emoji. */
+export function removeUnstorableCharacters(text: string): string {
+  return text.replace(/[\0\ud800-\udfff]/gu, '');
+}
+
+const TextSchema = v.pipe(
+  v.string(),
+  v.check(
+    (text) => removeUnstorableCharacters(text) === text,
+    'Expected text without NUL or lone surrogates',
+  ),
+);
+const IdSchema = v.pipe(TextSchema, v.nonEmpty());
 
 /** Exactly the output of `Date.toISOString()`, so that text order equals time order. */
 const TimestampSchema = v.pipe(
   v.string(),
+  v.length('YYYY-MM-DDThh:mm:ss.sssZ'.length),
   v.check((text) => new Date(text).toJSON() === text, 'Expected a UTC timestamp with milliseconds'),
 );
 
@@ -64,7 +77,7 @@ export const WorkoutHeaderSchema = v.object({
   /** Local time minus UTC where and when the workout started: 60 for UTC+1. */
   utcOffsetMinutes: createIntegerSchema(-MAX_UTC_OFFSET_MINUTES, MAX_UTC_OFFSET_MINUTES),
   endedAt: v.nullable(TimestampSchema),
-  note: v.nullable(v.pipe(v.string(), v.maxLength(MAX_NOTE_LENGTH))),
+  note: v.nullable(v.pipe(TextSchema, v.maxCodePoints(MAX_NOTE_LENGTH))),
   /** Both are set from End set until the next set starts, also after the rest has reached zero. */
   restStartedAt: v.nullable(TimestampSchema),
   restEndsAt: v.nullable(TimestampSchema),

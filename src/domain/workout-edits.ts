@@ -1,7 +1,13 @@
 import { match } from 'ts-pattern';
 import * as v from 'valibot';
 
-import { type Workout, WorkoutHeaderSchema, type WorkoutSet, WorkoutSetSchema } from './schemas';
+import {
+  removeUnstorableCharacters,
+  type Workout,
+  WorkoutHeaderSchema,
+  type WorkoutSet,
+  WorkoutSetSchema,
+} from './schemas';
 import type { Load } from './weights';
 
 /** A manual change to an active or a saved workout. */
@@ -13,13 +19,19 @@ export type WorkoutEdit =
   | { type: 'confirmSet'; setId: string }
   | { type: 'changeNote'; note: string };
 
+function normalizeNote(note: string): string | null {
+  return removeUnstorableCharacters(note).trim() || null;
+}
+
 /** Throws a `ValiError` when a value of `edit` is outside its range. */
 export function validateWorkoutEdit(edit: WorkoutEdit): void {
   match(edit)
     .with({ type: 'changeReps' }, ({ reps }) => v.parse(WorkoutSetSchema.entries.reps, reps))
     .with({ type: 'changeLoad' }, ({ load }) => v.parse(WorkoutSetSchema.entries.weight, load.weight))
     .with({ type: 'restoreSet' }, ({ set }) => v.parse(WorkoutSetSchema, set))
-    .with({ type: 'changeNote' }, ({ note }) => v.parse(WorkoutHeaderSchema.entries.note, note.trim()))
+    .with({ type: 'changeNote' }, ({ note }) =>
+      v.parse(WorkoutHeaderSchema.entries.note, normalizeNote(note)),
+    )
     .with({ type: 'deleteSet' }, { type: 'confirmSet' }, () => undefined)
     .exhaustive();
 }
@@ -46,6 +58,6 @@ export function applyWorkoutEdit(workout: Workout, edit: WorkoutEdit): Workout {
       ...workout,
       sets: [set, ...removeSet(workout.sets, set.id)].sort((first, second) => first.order - second.order),
     }))
-    .with({ type: 'changeNote' }, ({ note }) => ({ ...workout, note: note.trim() || null }))
+    .with({ type: 'changeNote' }, ({ note }) => ({ ...workout, note: normalizeNote(note) }))
     .exhaustive();
 }

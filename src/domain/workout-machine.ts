@@ -24,10 +24,10 @@ interface StartSetEvent {
 export type WorkoutEvent =
   | StartSetEvent
   | SetEvent
-  | { type: 'endSet'; repCount: number }
   | { type: 'adjustRest'; deltaSeconds: number }
   | { type: 'skipRest' }
   /** `repCount` is the final count of the running set, if there is one. */
+  | { type: 'endSet'; repCount?: number }
   | { type: 'finish'; repCount?: number }
   | { type: 'edit'; edit: WorkoutEdit };
 
