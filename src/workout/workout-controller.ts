@@ -23,13 +23,14 @@ export type SaveResult = 'saved' | 'no-sets' | 'write-failed';
  * Every action of the lifter. An action on the active workout changes `store` synchronously, and its
  * promise resolves once the write has ended. A failed write shows `STORAGE_FULL_MESSAGE` and never rejects;
  * boolean results tell whether the write succeeded. An action that does not apply to the current state,
- * such as the second press of a double press, does nothing.
+ * such as the second press of a double press, does nothing and resolves to false. A value outside its range
+ * changes nothing and rejects with a `ValiError`.
  */
 export interface WorkoutController {
   store: Pick<StoreApi<WorkoutState>, 'getState' | 'getInitialState' | 'subscribe'>;
 
   startWorkout(): Promise<boolean>;
-  /** Starts a set with the exercise's preference, and cancels the rest and its alert. */
+  /** Starts a set with the exercise's preference, and a workout if none is active. Cancels the rest and its alert. */
   startSet(exerciseId: ExerciseId): Promise<boolean>;
   correctReps(delta: 1 | -1): Promise<boolean>;
   /** One touch on the rep area. In tap mode two of them count a rep. */
@@ -37,6 +38,7 @@ export interface WorkoutController {
   /** Switches the running set to tap mode, and clears `isSensorUnavailable`. */
   switchToTapMode(): Promise<boolean>;
   endSet(): Promise<boolean>;
+  /** Applies only to a running rest. Shortening it to zero gives the alert at once. */
   adjustRest(deltaSeconds: number): Promise<boolean>;
   skipRest(): Promise<boolean>;
   /** Ends any running set and rest, without an alert. The workout stays active until Save or Discard. */
@@ -48,6 +50,7 @@ export interface WorkoutController {
 
   /** Edits the active workout or a saved one, whichever has `workoutId`. */
   editWorkout(workoutId: string, edit: WorkoutEdit): Promise<boolean>;
+  /** Does not apply to a running set, or to the last set of a saved workout. */
   deleteSet(set: WorkoutSet): Promise<boolean>;
   undoDeleteSet(): Promise<boolean>;
   deleteSavedWorkout(workoutId: string): Promise<boolean>;
