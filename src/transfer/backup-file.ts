@@ -27,7 +27,7 @@ interface BackupFile {
 function createForeignFileError(): BackupError {
   return new BackupError(
     'foreign',
-    'This file isn’t a backup from this app. Choose a .json file that starts with “workout-backup”.',
+    'This file isn’t a backup from this app. Choose a .json file whose name starts with “workout-backup”.',
   );
 }
 
