@@ -1,16 +1,15 @@
 import type { DatabaseName, Databases, SqlDatabase } from '../services/databases';
 import { DatabaseError } from './database-error';
+import { createTaskQueue, type EnqueueTask, type Task } from './task-queue';
 
 /** The texts of SQLITE_CORRUPT and SQLITE_NOTADB. expo-sqlite's errors carry no result code. */
 const CORRUPTION_MESSAGE = /disk image is malformed|malformed database schema|file is not a database/;
 
-type Task<Result> = () => Promise<Result>;
-
 /** Runs one task at a time, so that no query sees or joins another task's transaction. */
-export interface TaskQueue {
-  read<Result>(task: Task<Result>): Promise<Result>;
+export interface DatabaseQueue {
+  read: EnqueueTask;
   /** Rejects without running `task` once any task has met corruption. */
-  write<Result>(task: Task<Result>): Promise<Result>;
+  write: EnqueueTask;
   /** Closes the database after the queued tasks. */
   close(): Promise<void>;
 }
@@ -37,12 +36,12 @@ export async function loadDatabase<Result>(
   }
 }
 
-export function createTaskQueue(
+export function createDatabaseQueue(
   database: SqlDatabase,
   name: DatabaseName,
   onDamage?: (error: DatabaseError) => void,
-): TaskQueue {
-  let lastTask: Promise<unknown> = Promise.resolve();
+): DatabaseQueue {
+  const enqueueTask = createTaskQueue();
   let corruptionError: DatabaseError | undefined;
   let closePromise: Promise<void> | undefined;
 
@@ -55,16 +54,10 @@ export function createTaskQueue(
     throw corruptionError;
   }
 
-  function enqueueTask<Result>(task: Task<Result>): Promise<Result> {
-    const result = lastTask.then(task).catch(rethrowError);
-    // The caller gets the rejection through `result`, and the next task still runs.
-    lastTask = result.catch(() => undefined);
-    return result;
-  }
-
   return {
-    read: enqueueTask,
-    write: (task) => enqueueTask(() => (corruptionError ? Promise.reject(corruptionError) : task())),
+    read: (task) => enqueueTask(() => task().catch(rethrowError)),
+    write: (task) =>
+      enqueueTask(() => (corruptionError ? Promise.reject(corruptionError) : task().catch(rethrowError))),
     close: () => (closePromise ??= enqueueTask(() => database.closeAsync())),
   };
 }

@@ -33,15 +33,17 @@ const MIGRATIONS = [
     hasSampleGap INTEGER NOT NULL,
     workoutStartedAtMs INTEGER NOT NULL,
     weightKg REAL AS (coalesce(weight, 0) / iif(unit = 'lb', 2.20462, 1.0)),
+    -- Epley's formula, with the exact multiplication first so that equal estimates stay equal.
     oneRepMaxKg REAL AS (
-      CASE WHEN reps = 1 THEN weightKg WHEN reps BETWEEN 2 AND 12 THEN weightKg * (1 + reps / 30.0) ELSE 0 END
+      coalesce(weight, 0) * CASE WHEN reps = 1 THEN 30 WHEN reps BETWEEN 2 AND 12 THEN 30 + reps ELSE 0 END
+        / 30.0 / iif(unit = 'lb', 2.20462, 1.0)
     )
   ) STRICT;
   CREATE INDEX sets_by_workout ON sets (workoutId, "order");
   CREATE INDEX sets_by_start ON sets (exerciseId, workoutStartedAtMs);
-  CREATE INDEX sets_by_weight ON sets (exerciseId, weightKg, reps, workoutStartedAtMs);
-  CREATE INDEX sets_by_one_rep_max ON sets (exerciseId, oneRepMaxKg, weightKg, workoutStartedAtMs);
-  CREATE INDEX sets_by_reps ON sets (exerciseId, reps, weightKg, workoutStartedAtMs);`,
+  CREATE INDEX sets_by_weight ON sets (exerciseId, weightKg DESC, workoutStartedAtMs);
+  CREATE INDEX sets_by_one_rep_max ON sets (exerciseId, oneRepMaxKg DESC, workoutStartedAtMs);
+  CREATE INDEX sets_by_reps ON sets (exerciseId, reps DESC, workoutStartedAtMs);`,
 ];
 
 /** Upgrades the file in one transaction. A file of the current version costs one read and no write. */

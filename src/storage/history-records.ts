@@ -4,8 +4,9 @@ import {
   findRecordSetIds,
   type RecordKind,
   type RecordsByExercise,
+  updateRecords,
 } from '../domain/records';
-import type { Workout } from '../domain/schemas';
+import type { Workout, WorkoutSet } from '../domain/schemas';
 import { getExerciseIds } from '../domain/workout-queries';
 import type { SqlDatabase } from '../services/databases';
 import { findWorkoutsBy } from './history-reads';
@@ -13,21 +14,21 @@ import { parseSetRows, type SqlRow } from './history-rows';
 import type { TrainedExercise } from './history-store';
 import { JOIN_PERFORMED_SETS } from './history-validity';
 
-/** Each index sorts an exercise's sets by `measure` and `tieBreaker`, so its last valid entry is the record. */
-const RANKINGS: Record<RecordKind, { index: string; measure: string; tieBreaker: string }> = {
-  heaviest: { index: 'sets_by_weight', measure: 'weightKg', tieBreaker: 'reps' },
-  oneRepMax: { index: 'sets_by_one_rep_max', measure: 'oneRepMaxKg', tieBreaker: 'weightKg' },
-  mostReps: { index: 'sets_by_reps', measure: 'reps', tieBreaker: 'weightKg' },
+/** Each index lists an exercise's sets by falling `measure`, so its first valid entry is the record. */
+const RANKINGS: Record<RecordKind, { index: string; measure: string }> = {
+  heaviest: { index: 'sets_by_weight', measure: 'weightKg' },
+  oneRepMax: { index: 'sets_by_one_rep_max', measure: 'oneRepMaxKg' },
+  mostReps: { index: 'sets_by_reps', measure: 'reps' },
 };
 
 const SELECT_RECORD_SETS = Object.entries(RANKINGS)
   .map(
-    ([kind, { index, measure, tieBreaker }]) =>
+    ([kind, { index, measure }]) =>
       `SELECT '${kind}' AS kind, record.* FROM json_each(?1) AS exercise
        CROSS JOIN sets AS record ON record.rowid = (
          SELECT sets.rowid FROM sets INDEXED BY ${index} ${JOIN_PERFORMED_SETS}
          WHERE exerciseId = exercise.value AND ${measure} > 0 AND workoutStartedAtMs < ?2
-         ORDER BY ${measure} DESC, ${tieBreaker} DESC LIMIT 1
+         ORDER BY ${measure} DESC, workoutStartedAtMs, workoutId, "order" LIMIT 1
        )`,
   )
   .join(' UNION ALL ');
@@ -71,23 +72,27 @@ export async function listTrainedExercises(database: SqlDatabase): Promise<Train
   });
 }
 
-export async function findRecordWorkoutIds(database: SqlDatabase, workouts: Workout[]): Promise<string[]> {
-  const [firstStartedAt] = workouts.map((workout) => workout.startedAt).sort();
-  if (!firstStartedAt) return [];
-  const exerciseIds = getExerciseIds(workouts.flatMap((workout) => workout.sets));
-  const recordsBeforePage = await getRecordsBefore(database, exerciseIds, firstStartedAt);
-  // A page boundary can separate workouts that started at the same time.
-  const firstWorkouts = await findWorkoutsBy(database, 'startedAt', firstStartedAt);
+function listSets(workouts: Workout[]): WorkoutSet[] {
+  return workouts.flatMap((workout) => workout.sets);
+}
 
-  function hasRecord({ sets, startedAt }: Workout): boolean {
-    const earlierSets = [...firstWorkouts, ...workouts]
-      .filter((workout) => workout.startedAt < startedAt)
-      .flatMap((workout) => workout.sets.filter((set) => set.reps > 0));
-    const recordSetIds = findRecordSetIds([...earlierSets, ...sets], {
-      ...Object.fromEntries(getExerciseIds(earlierSets).map((exerciseId) => [exerciseId, {}])),
-      ...recordsBeforePage,
-    });
-    return sets.some((set) => recordSetIds.has(set.id));
+export async function findRecordWorkoutIds(database: SqlDatabase, workouts: Workout[]): Promise<string[]> {
+  const [firstStart, ...laterStarts] = new Set(workouts.map((workout) => workout.startedAt).sort());
+  if (!firstStart) return [];
+  // Workouts with the same start are compared with the same records. The first such group is read from
+  // the database, because a page boundary can split it.
+  const workoutGroups = [
+    await findWorkoutsBy(database, 'startedAt', firstStart),
+    ...laterStarts.map((start) => workouts.filter((workout) => workout.startedAt === start)),
+  ];
+
+  const recordWorkoutIds = new Set<string>();
+  let records = await getRecordsBefore(database, getExerciseIds(listSets(workouts)), firstStart);
+  for (const group of workoutGroups) {
+    for (const { id, sets } of group) {
+      if (findRecordSetIds(sets, records).size > 0) recordWorkoutIds.add(id);
+    }
+    records = updateRecords(records, listSets(group));
   }
-  return workouts.filter(hasRecord).map((workout) => workout.id);
+  return workouts.map((workout) => workout.id).filter((id) => recordWorkoutIds.has(id));
 }

@@ -6,7 +6,7 @@ import {
 import { createStore, type Store } from 'tinybase/store';
 
 import type { Databases, SqlDatabase } from '../services/databases';
-import { createTaskQueue, loadDatabase } from './connection';
+import { createDatabaseQueue, loadDatabase } from './connection';
 import type { CurrentStateStore } from './current-state-store';
 import { checkSchemaVersion, readTables, writeTables } from './current-state-tables';
 import { DatabaseError } from './database-error';
@@ -45,7 +45,7 @@ export function openCurrentStateStore(databases: Pick<Databases, 'open'>): Promi
     // The store has no tinybase schema, which would erase invalid rows on the next save.
     const store = createStore();
     const persister = createPersister(store, database);
-    const queue = createTaskQueue(database, 'current-state');
+    const queue = createDatabaseQueue(database, 'current-state');
 
     try {
       // The persister reports an error when it loads a new database.

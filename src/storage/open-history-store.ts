@@ -1,5 +1,5 @@
 import type { Databases, SqlDatabase } from '../services/databases';
-import { createTaskQueue, loadDatabase, runTransaction, type TaskQueue } from './connection';
+import { createDatabaseQueue, loadDatabase, runTransaction, type DatabaseQueue } from './connection';
 import type { DatabaseError } from './database-error';
 import { migrateHistory } from './history-migrations';
 import { getLastPerformances, listProgressPoints } from './history-progress';
@@ -8,7 +8,7 @@ import { findRecordWorkoutIds, getRecords, getRecordsBefore, listTrainedExercise
 import type { HistoryStore } from './history-store';
 import { deleteWorkout, editWorkout, insertWorkouts } from './history-writes';
 
-function createHistoryStore(database: SqlDatabase, queue: TaskQueue): HistoryStore {
+function createHistoryStore(database: SqlDatabase, queue: DatabaseQueue): HistoryStore {
   const listeners = new Set<() => void>();
 
   async function commitChange<Result>(change: () => Promise<Result>): Promise<Result> {
@@ -57,6 +57,6 @@ export function openHistoryStore(
 ): Promise<HistoryStore> {
   return loadDatabase(databases, 'history', async (database) => {
     await migrateHistory(database);
-    return createHistoryStore(database, createTaskQueue(database, 'history', onDamage));
+    return createHistoryStore(database, createDatabaseQueue(database, 'history', onDamage));
   });
 }
