@@ -20,7 +20,7 @@ import { burntToast } from './toast';
 /** Call once: the rest alert keeps its subscriptions for the life of the process. */
 export function createDeviceServices(): Services {
   const watchHardware = loadWatchHardwareModule();
-  const alertDependencies = { clock: systemClock, appState: deviceAppState };
+  const alertDriver = createAlertDriver({ clock: systemClock, appState: deviceAppState });
 
   return {
     appState: deviceAppState,
@@ -34,7 +34,7 @@ export function createDeviceServices(): Services {
     ids: uuidGenerator,
     keepAwake: deviceKeepAwake,
     motionSensor: deviceMotionSensor,
-    restAlert: createRestAlert(createAlertDriver(alertDependencies), alertDependencies),
+    restAlert: createRestAlert(alertDriver, systemClock),
     systemNavigation: deviceSystemNavigation,
     toast: burntToast,
   };

@@ -22,8 +22,9 @@ export interface AlertDependencies {
 // An alert this close to its end can fire before its replacement reaches the native timer.
 const REPLACEMENT_MARGIN_MS = 250;
 
-export function createRestAlert(driver: AlertDriver, { clock, appState }: AlertDependencies): RestAlert {
+export function createRestAlert(driver: AlertDriver, clock: Clock): RestAlert {
   let startedRequest: RestAlertRequest | null = null;
+  let wasGranted = true;
   let lastOperation = Promise.resolve();
 
   function enqueueOperation(operation: () => Promise<void>): Promise<void> {
@@ -42,15 +43,9 @@ export function createRestAlert(driver: AlertDriver, { clock, appState }: AlertD
     await driver.startAlert(request);
   }
 
-  /** The system drops a notification that was posted without permission, so a grant needs a restart. */
   async function restartAlert(): Promise<void> {
     if (startedRequest) await startAlert(startedRequest);
   }
-
-  // The user may have granted the permission in the system settings.
-  appState.subscribe((status) => {
-    if (status === 'foreground') enqueueOperation(restartAlert).catch(console.warn);
-  });
 
   return {
     schedule: (request) => enqueueOperation(() => startAlert(request)),
@@ -63,10 +58,15 @@ export function createRestAlert(driver: AlertDriver, { clock, appState }: AlertD
 
     async requestPermission() {
       if ((await driver.getPermissionStatus()) === 'undetermined') {
+        wasGranted = false;
         await driver.showPermissionPrompt();
-        await enqueueOperation(restartAlert);
       }
-      return (await driver.getPermissionStatus()) === 'granted';
+      const isGranted = (await driver.getPermissionStatus()) === 'granted';
+      const isNewlyGranted = isGranted && !wasGranted;
+      wasGranted = isGranted;
+      // The system dropped the notification that was posted without permission.
+      if (isNewlyGranted) await enqueueOperation(restartAlert);
+      return isGranted;
     },
 
     openSystemSettings: () => Linking.openSettings(),

@@ -3,7 +3,7 @@ import { Platform, ToastAndroid } from 'react-native';
 
 import type { Toast } from '../services/services';
 
-// The iOS toast is a fixed-width pill that truncates a longer title. Burnt's alert wraps it instead.
+// The iOS toast is a single line that truncates a longer title. Burnt's alert wraps it instead.
 const MAX_TOAST_TITLE_LENGTH = 18;
 
 function getDurationSeconds(isLong: boolean): number {

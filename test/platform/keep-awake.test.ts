@@ -1,0 +1,36 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+
+import { deviceKeepAwake } from '../../src/platform/keep-awake';
+
+jest.mock('expo-keep-awake');
+
+const activeTags = new Set();
+const flushPromises = () => new Promise(process.nextTick);
+
+beforeEach(() => {
+  activeTags.clear();
+  jest.mocked(activateKeepAwakeAsync).mockImplementation(async (tag) => {
+    await Promise.resolve();
+    activeTags.add(tag);
+  });
+  jest.mocked(deactivateKeepAwake).mockImplementation(async (tag) => void activeTags.delete(tag));
+});
+
+it('keeps the screen awake while a newer lock is held', async () => {
+  const releaseOlderLock = deviceKeepAwake.acquire();
+  deviceKeepAwake.acquire();
+
+  releaseOlderLock();
+  await flushPromises();
+
+  expect(activeTags.size).toBe(1);
+});
+
+it('releases a lock whose activation has not finished', async () => {
+  const releaseLock = deviceKeepAwake.acquire();
+
+  releaseLock();
+  await flushPromises();
+
+  expect(activeTags.size).toBe(0);
+});
