@@ -40,9 +40,9 @@ function writeVectorDrawables(logoSvg: string): void {
 <vector xmlns:android="http://schemas.android.com/apk/res/android"
   android:width="24dp"
   android:height="24dp"
-  android:viewportWidth="460"
-  android:viewportHeight="460">
-  <group android:rotation="-45" android:translateX="230" android:translateY="230">
+  android:viewportWidth="490"
+  android:viewportHeight="490">
+  <group android:rotation="-45" android:translateX="245" android:translateY="245">
     <path android:fillColor="#FFFFFF" android:pathData="${pathData}" />
   </group>
 </vector>
