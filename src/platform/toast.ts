@@ -1,10 +1,10 @@
-import { alert, toast } from 'burnt';
+import { toast } from 'burnt';
 import { Platform, ToastAndroid } from 'react-native';
 
 import type { Toast } from '../services/services';
 
-// The iOS toast is a single line that truncates a longer title. Burnt's alert wraps it instead.
-const MAX_TOAST_TITLE_LENGTH = 18;
+const MAX_SHORT_MESSAGE_LENGTH = 20;
+const ICON_PRESETS = { success: 'done', error: 'error' } as const;
 
 function getDurationSeconds(isLong: boolean): number {
   // Burnt passes `duration * 1000` to Android, which accepts only its SHORT and LONG constants.
@@ -14,11 +14,11 @@ function getDurationSeconds(isLong: boolean): number {
 
 export const burntToast: Toast = {
   show(message, kind) {
-    const isLong = message.length > MAX_TOAST_TITLE_LENGTH;
-    const showMessage = isLong ? alert : toast;
-    showMessage({
+    const isLong = message.length > MAX_SHORT_MESSAGE_LENGTH;
+    toast({
+      // Android shows only the title. iOS wraps it to two lines, which an icon makes a third narrower.
       title: message,
-      preset: kind === 'success' ? 'done' : 'error',
+      preset: isLong ? 'none' : ICON_PRESETS[kind],
       duration: getDurationSeconds(isLong),
     });
   },

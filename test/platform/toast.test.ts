@@ -2,13 +2,12 @@ import * as burnt from 'burnt';
 import { ToastAndroid } from 'react-native';
 
 import { burntToast } from '../../src/platform/toast';
+import { STORAGE_FULL_MESSAGE } from '../../src/workout/workout-controller';
 import { simulateDevice } from './device-types';
 
 jest.mock('react-native/Libraries/Components/ToastAndroid/ToastAndroid', () => ({
   default: { SHORT: 0, LONG: 1, showWithGravityAndOffset: jest.fn() },
 }));
-
-const STORAGE_FULL_MESSAGE = 'Storage full — workout kept, try again';
 
 it.each([
   ['Workout saved', 'SHORT'],
@@ -20,7 +19,7 @@ it.each([
   expect([text, duration]).toEqual([message, ToastAndroid[durationName]]);
 });
 
-it('shows a short message as an iOS toast', () => {
+it('shows a short message with an icon on iOS', () => {
   simulateDevice('iphone');
   const showToast = jest.spyOn(burnt, 'toast').mockReturnValue();
 
@@ -29,11 +28,11 @@ it('shows a short message as an iOS toast', () => {
   expect(showToast).toHaveBeenCalledWith({ title: 'Workout saved', preset: 'done', duration: 2 });
 });
 
-it('shows a long message as an iOS alert, which wraps it', () => {
+it('gives a long message the full width of an iOS toast', () => {
   simulateDevice('iphone');
-  const showAlert = jest.spyOn(burnt, 'alert').mockReturnValue();
+  const showToast = jest.spyOn(burnt, 'toast').mockReturnValue();
 
   burntToast.show(STORAGE_FULL_MESSAGE, 'error');
 
-  expect(showAlert).toHaveBeenCalledWith({ title: STORAGE_FULL_MESSAGE, preset: 'error', duration: 4 });
+  expect(showToast).toHaveBeenCalledWith({ title: STORAGE_FULL_MESSAGE, preset: 'none', duration: 4 });
 });
