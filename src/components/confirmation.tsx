@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+
+import { type Action, Button } from './button';
+import { layout } from './layout';
+import { Sheet } from './phone/sheet';
+import { RoundButton } from './round-button';
+import { Text } from './text';
+import { useTheme } from './theme';
+import { SwipeBack } from './watch/swipe-back';
+
+interface ConfirmationProps {
+  title: string;
+  message: string;
+  action: Action;
+  onCancel: () => void;
+}
+
+/** A bottom sheet on a phone, and a whole screen on a watch. */
+export function Confirmation({ title, message, action, onCancel }: ConfirmationProps) {
+  const { isWatch, width } = useTheme();
+  if (!isWatch) {
+    return (
+      <Sheet title={title} message={message} onClose={onCancel}>
+        <Button {...action} isLarge />
+        <Button label="Cancel" tone="neutral" onPress={onCancel} isLarge />
+      </Sheet>
+    );
+  }
+  return (
+    <SwipeBack onBack={onCancel}>
+      <View role="dialog" aria-modal aria-label={title} style={[layout.fill, layout.center, styles.dialog]}>
+        <Text role="heading" variant="heading" fitWidth={width * 0.7} isCentered>
+          {title}
+        </Text>
+        <Text variant="caption" isCentered>
+          {message}
+        </Text>
+        <View style={[layout.row, styles.buttons]}>
+          <RoundButton label="Cancel" icon="close" diameter={54} onPress={onCancel} />
+          <RoundButton tone="primary" {...action} diameter={54} />
+        </View>
+      </View>
+    </SwipeBack>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: { gap: 3, paddingHorizontal: 18, paddingTop: 6 },
+  buttons: { marginTop: 8 },
+});

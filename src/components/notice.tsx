@@ -1,0 +1,58 @@
+import { StyleSheet, View } from 'react-native';
+
+import { type Action, Button } from './button';
+import { Icon, type IconName } from './icon';
+import { layout } from './layout';
+import { Text } from './text';
+import { CARD_PADDING, CARD_RADIUS, colors, useTheme } from './theme';
+import { WatchItem } from './watch/watch-item';
+
+interface NoticeProps {
+  icon: IconName;
+  message: string;
+  action?: Action;
+  isWarning?: boolean;
+}
+
+/** A message that stays on screen for as long as its cause does. */
+export function Notice({ icon, message, action, isWarning = true }: NoticeProps) {
+  const { isWatch } = useTheme();
+  const color = isWarning ? 'warning' : 'text';
+  const backgroundColor = isWarning ? colors.warningSurface : colors.control;
+  return (
+    <WatchItem>
+      <View style={[isWatch ? styles.watchNotice : styles.phoneNotice, { backgroundColor }]}>
+        <View style={isWatch ? styles.watchMessage : [layout.row, styles.phoneMessage]}>
+          <Icon name={icon} color={color} />
+          <Text
+            role="alert"
+            aria-live="polite"
+            variant="tag"
+            color={color}
+            isCentered={isWatch}
+            style={layout.shrink}
+          >
+            {message}
+          </Text>
+        </View>
+        {action && (
+          <Button {...action} tone={isWarning ? 'plain' : 'link'} style={isWatch && styles.watchAction} />
+        )}
+      </View>
+    </WatchItem>
+  );
+}
+
+const styles = StyleSheet.create({
+  phoneNotice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 56,
+    marginBottom: 10,
+    borderRadius: CARD_RADIUS,
+  },
+  phoneMessage: { flex: 1, paddingLeft: CARD_PADDING, paddingRight: 4, paddingVertical: 10 },
+  watchNotice: { borderRadius: 26 },
+  watchMessage: { alignItems: 'center', gap: 2, paddingHorizontal: 14, paddingVertical: 8 },
+  watchAction: { marginTop: -8 },
+});

@@ -1,0 +1,63 @@
+import { Text as NativeText, StyleSheet, type TextStyle, View } from 'react-native';
+
+import { estimateTextWidth, fitFontSize, LINE_HEIGHT_EM } from './font-metrics';
+import { Text } from './text';
+import { type ColorName, colors, fonts, useTheme } from './theme';
+
+// Digits fill only 0.7 em of the line. Trimming the rest centres them and lets labels sit close.
+const TOP_TRIM_EM = 0.22;
+const BOTTOM_TRIM_EM = 0.12;
+const UNIT_GAP = 4;
+
+export function getNumeralStyle(fontSize: number, color: ColorName): TextStyle {
+  return {
+    color: colors[color],
+    fontFamily: fonts.display,
+    fontSize,
+    fontVariant: ['tabular-nums'],
+    includeFontPadding: false,
+  };
+}
+
+interface NumeralProps {
+  children: string;
+  size: number;
+  maxWidth: number;
+  color?: ColorName;
+  role?: 'timer';
+}
+
+/** A large value on one line, which shrinks to fit `maxWidth`. */
+export function Numeral({ children, size, maxWidth, color = 'text', role }: NumeralProps) {
+  const fontSize = fitFontSize(children, size, maxWidth);
+  const lineStyle = {
+    lineHeight: Math.ceil(fontSize * LINE_HEIGHT_EM),
+    marginTop: -fontSize * TOP_TRIM_EM,
+    marginBottom: -fontSize * BOTTOM_TRIM_EM,
+  };
+  return (
+    <NativeText role={role} allowFontScaling={false} style={[getNumeralStyle(fontSize, color), lineStyle]}>
+      {children}
+    </NativeText>
+  );
+}
+
+export function useUnitWidth(unit: string): number {
+  const { sizes, fontScale } = useTheme();
+  return estimateTextWidth(unit, sizes.caption * fontScale) + UNIT_GAP;
+}
+
+/** A numeral followed by its unit. `maxWidth` covers both. */
+export function Quantity({ unit, maxWidth, ...props }: NumeralProps & { unit: string }) {
+  const unitWidth = useUnitWidth(unit);
+  return (
+    <View accessible aria-label={`${props.children} ${unit}`} style={styles.quantity}>
+      <Numeral {...props} maxWidth={maxWidth - unitWidth} />
+      <Text variant="caption">{unit}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  quantity: { flexDirection: 'row', alignItems: 'baseline', gap: UNIT_GAP },
+});

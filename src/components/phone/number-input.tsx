@@ -1,0 +1,83 @@
+import { useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { estimateTextWidth, fitFontSize } from '../font-metrics';
+import { getNumeralStyle, useUnitWidth } from '../numeral';
+import { Text } from '../text';
+import { colors, TARGET_SIZE } from '../theme';
+
+const CARET_WIDTH = 4;
+const MAX_LENGTH = 6;
+
+interface NumberInputProps {
+  label: string;
+  text: string;
+  unit: string;
+  placeholder: string;
+  size: number;
+  /** Covers the number and its unit. */
+  maxWidth: number;
+  isInvalid: boolean;
+  onChangeText: (text: string) => void;
+  onBlur: () => void;
+}
+
+/** A `Quantity` that can be typed in. */
+export function NumberInput({
+  label,
+  text,
+  unit,
+  placeholder,
+  size,
+  maxWidth,
+  isInvalid,
+  ...handlers
+}: NumberInputProps) {
+  const [isFocused, setIsFocused] = useState(false);
+  const visibleText = text || placeholder;
+  const fontSize = fitFontSize(visibleText, size, maxWidth - useUnitWidth(unit) - CARET_WIDTH);
+  const width = Math.max(TARGET_SIZE, estimateTextWidth(visibleText, fontSize) + CARET_WIDTH);
+  return (
+    <View style={styles.field}>
+      <TextInput
+        aria-label={label}
+        value={text}
+        placeholder={placeholder}
+        placeholderTextColor={colors.inactive}
+        selectionColor={colors.accentDim}
+        inputMode="decimal"
+        enterKeyHint="done"
+        keyboardAppearance="dark"
+        maxLength={MAX_LENGTH}
+        allowFontScaling={false}
+        selectTextOnFocus
+        onChangeText={handlers.onChangeText}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => {
+          setIsFocused(false);
+          handlers.onBlur();
+        }}
+        style={[
+          getNumeralStyle(fontSize, isInvalid ? 'destructive' : 'text'),
+          styles.input,
+          isFocused && styles.focused,
+          { width },
+        ]}
+      />
+      {text !== '' && <Text variant="caption">{unit}</Text>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { flexDirection: 'row', alignItems: 'baseline', gap: 2 },
+  input: {
+    minHeight: TARGET_SIZE,
+    padding: 0,
+    borderRadius: 10,
+    textAlign: 'center',
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  focused: { backgroundColor: colors.control },
+});

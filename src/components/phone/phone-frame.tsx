@@ -1,0 +1,67 @@
+import { type ReactNode, use } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+
+import { type Action, Button } from '../button';
+import { Icon } from '../icon';
+import { layout } from '../layout';
+import { ScreenNoticesContext } from '../screen-notices';
+import { colors, PHONE_MARGIN, TARGET_SIZE, useTheme } from '../theme';
+import { Touchable } from '../touchable';
+
+export interface PhoneFrameProps {
+  /** The navigation bar is shown only with this. */
+  onBack?: () => void;
+  /** The centre of the navigation bar. */
+  status?: ReactNode;
+  barAction?: Action;
+  /** Shown directly above the main action. */
+  actionNotice?: ReactNode;
+  mainAction?: Action;
+  children: ReactNode;
+}
+
+/** Safe areas, the navigation bar, and a footer that stays above the keyboard. */
+export function PhoneFrame({
+  onBack,
+  status,
+  barAction,
+  actionNotice,
+  mainAction,
+  children,
+}: PhoneFrameProps) {
+  const { insets } = useTheme();
+  const notices = use(ScreenNoticesContext);
+  return (
+    <View style={[styles.frame, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+      <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+        {onBack && (
+          <View style={styles.bar}>
+            <View style={styles.barSide}>
+              <Touchable label="Back" onPress={onBack} style={layout.center}>
+                <Icon name="back" size={26} />
+              </Touchable>
+            </View>
+            <View style={layout.shrink}>{status}</View>
+            <View style={[styles.barSide, styles.barEnd]}>
+              {barAction && <Button tone="link" {...barAction} />}
+            </View>
+          </View>
+        )}
+        {children}
+        <View style={[styles.footer, mainAction && styles.actionFooter]}>
+          {actionNotice ?? notices}
+          {mainAction && <Button {...mainAction} isLarge />}
+        </View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, backgroundColor: colors.background },
+  bar: { flexDirection: 'row', alignItems: 'center', minHeight: TARGET_SIZE, paddingHorizontal: 4 },
+  barSide: { flexGrow: 1, flexBasis: 96, flexDirection: 'row' },
+  barEnd: { justifyContent: 'flex-end' },
+  footer: { paddingHorizontal: PHONE_MARGIN },
+  actionFooter: { paddingVertical: 10 },
+});
