@@ -1,0 +1,1 @@
+export { ActiveSetScreen as default } from '../screens/active-set/active-set-screen';

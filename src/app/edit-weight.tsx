@@ -1,0 +1,1 @@
+export { EditWeightScreen as default } from '../screens/edit-set/edit-weight-screen';

@@ -1,0 +1,1 @@
+export { ExercisePickerScreen as default } from '../screens/picker/exercise-picker-screen';

@@ -1,0 +1,1 @@
+export { NextWeightScreen as default } from '../screens/set-setup/next-weight-screen';

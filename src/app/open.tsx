@@ -1,0 +1,1 @@
+export { OpenRedirect as default } from '../screens/root/entry-redirects';

@@ -1,0 +1,1 @@
+export { ProgressListScreen as default } from '../../screens/progress/progress-list-screen';

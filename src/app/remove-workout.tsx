@@ -1,0 +1,1 @@
+export { RemoveWorkoutScreen as default } from '../screens/workout/remove-workout-screen';

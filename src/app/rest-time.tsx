@@ -1,0 +1,1 @@
+export { RestTimeScreen as default } from '../screens/set-setup/rest-time-screen';

@@ -1,0 +1,1 @@
+export { ResumeRedirect as default } from '../screens/root/entry-redirects';

@@ -1,0 +1,1 @@
+export { SetSetupScreen as default } from '../../screens/set-setup/set-setup-screen';

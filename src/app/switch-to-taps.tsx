@@ -1,0 +1,1 @@
+export { SwitchToTapsScreen as default } from '../screens/active-set/switch-to-taps-screen';

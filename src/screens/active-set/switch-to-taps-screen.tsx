@@ -1,0 +1,21 @@
+import { Confirmation } from '../../components/confirmation';
+import { goBack } from '../shared/navigation';
+import { useController } from '../shared/runtime';
+
+export function SwitchToTapsScreen() {
+  const controller = useController();
+
+  function switchToTaps() {
+    void controller.switchToTapMode();
+    goBack();
+  }
+
+  return (
+    <Confirmation
+      title="Count by taps?"
+      message="Your reps so far are kept."
+      action={{ label: 'Use taps', icon: 'tap', onPress: switchToTaps }}
+      onCancel={goBack}
+    />
+  );
+}

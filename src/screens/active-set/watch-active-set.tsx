@@ -1,0 +1,73 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '../../components/icon';
+import { layout } from '../../components/layout';
+import { Text } from '../../components/text';
+import { TARGET_SIZE, useTheme } from '../../components/theme';
+import { Touchable } from '../../components/touchable';
+import { WATCH_PAGE_MARGIN, WatchPage } from '../../components/watch/watch-page';
+import { formatSet } from '../shared/format';
+import { useDisplayUnit, useWorkoutState } from '../shared/runtime';
+import { ModeAndTime } from './mode-and-time';
+import { RepCountRow } from './rep-count';
+import { type ActiveSetModel, NO_MOVEMENT_MESSAGE, SENSOR_OFF_MESSAGE } from './use-active-set';
+
+function useWarning({ set, isMovementMissing }: ActiveSetModel): string | undefined {
+  const hasUnwrittenChanges = useWorkoutState((state) => state.hasUnwrittenChanges);
+  if (isMovementMissing) return NO_MOVEMENT_MESSAGE;
+  if (hasUnwrittenChanges) return 'Storage full';
+  return set.hasSampleGap ? 'Check the count' : undefined;
+}
+
+/** In auto mode a touch asks first, because a sleeve can make one, unless the hint has invited it. */
+function getRepAreaAction({ set, isMovementMissing, switchToTapsAction, tapAction }: ActiveSetModel) {
+  if (set.countMode === 'tap') return tapAction;
+  if (isMovementMissing) return switchToTapsAction;
+  return { label: 'Change counting mode', onPress: () => router.navigate('/switch-to-taps') };
+}
+
+export function WatchActiveSet(model: ActiveSetModel) {
+  const { width, sizes } = useTheme();
+  const unit = useDisplayUnit();
+  const warning = useWarning(model);
+  const { set, lastTimeSet } = model;
+
+  if (model.isSensorUnavailable) {
+    return (
+      <WatchPage mainAction={model.switchToTapsAction}>
+        <Icon name="auto" color="warning" size={30} />
+        <Text role="alert" variant="title" isCentered style={styles.sensorMessage}>
+          {SENSOR_OFF_MESSAGE}
+        </Text>
+      </WatchPage>
+    );
+  }
+
+  const firstTimeCaption = set.countMode === 'tap' ? 'Double-tap to count' : 'reps';
+  return (
+    <WatchPage title={model.exercise.name} status={<ModeAndTime {...set} />} mainAction={model.mainAction}>
+      <Touchable {...getRepAreaAction(model)} style={layout.overlay} />
+      <RepCountRow
+        size={sizes.repCount}
+        maxWidth={width - 2 * (WATCH_PAGE_MARGIN + TARGET_SIZE)}
+        buttonDiameter={sizes.roundButton}
+      />
+      <View style={[layout.ignoreTouches, styles.caption]}>
+        <Text
+          aria-live="polite"
+          variant={warning ? 'tag' : 'caption'}
+          color={warning ? 'warning' : 'secondary'}
+          fitWidth={width * 0.8}
+        >
+          {warning ?? (lastTimeSet ? `Last: ${formatSet(lastTimeSet, unit)}` : firstTimeCaption)}
+        </Text>
+      </View>
+    </WatchPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  sensorMessage: { marginTop: 6, paddingHorizontal: 16 },
+  caption: { marginTop: 3 },
+});

@@ -1,0 +1,41 @@
+import type { FlatListProps } from 'react-native';
+
+import { EmptyState } from '../../components/empty-state';
+import { PhoneListScreen } from '../../components/phone/phone-screen';
+import { Screen } from '../../components/screen';
+import { Spinner } from '../../components/spinner';
+import { useTheme } from '../../components/theme';
+import { WatchListScreen } from '../../components/watch/watch-screen';
+import { goBack } from '../shared/navigation';
+import { PhoneHistoryRow, WatchHistoryRow } from './history-row';
+import { type HistoryRowModel, useHistoryRows } from './use-history-rows';
+import { WeeklySetsCard } from './weekly-sets-card';
+
+export function HistoryScreen() {
+  const { isWatch } = useTheme();
+  const { rows, loadNextPage } = useHistoryRows();
+
+  if (!rows?.length) {
+    return (
+      <Screen title="History" onBack={goBack}>
+        {rows ? <EmptyState icon="calendar" message="No workouts yet — start one from Home" /> : <Spinner />}
+      </Screen>
+    );
+  }
+
+  const HistoryRow = isWatch ? WatchHistoryRow : PhoneHistoryRow;
+  const list: FlatListProps<HistoryRowModel> = {
+    data: rows,
+    keyExtractor: (row) => row.workout.id,
+    renderItem: ({ item }) => <HistoryRow {...item} />,
+    onEndReached: loadNextPage,
+    windowSize: 9,
+  };
+  return isWatch ? (
+    <WatchListScreen title="History" onBack={goBack} list={list} />
+  ) : (
+    <PhoneListScreen title="History" onBack={goBack} list={list}>
+      <WeeklySetsCard />
+    </PhoneListScreen>
+  );
+}

@@ -1,0 +1,49 @@
+import type { Dayjs } from 'dayjs';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/button';
+import { layout } from '../../components/layout';
+import { Card } from '../../components/phone/card';
+import { Text } from '../../components/text';
+import { getLocalStartTime } from '../../domain/local-time';
+import { getWorkoutName } from '../../domain/workout-queries';
+import { useRestStatus } from '../rest/rest-status';
+import { formatCount, formatDate, joinDetails } from '../shared/format';
+import type { WorkoutInProgress } from './use-home';
+
+export function InProgressCard({ workout, today }: { workout: WorkoutInProgress; today: Dayjs }) {
+  const { sets, isForgotten } = workout;
+  const startTime = getLocalStartTime(workout);
+  const start = isForgotten ? formatDate(startTime, today) : `since ${startTime.format('h:mm a')}`;
+  return (
+    <Card>
+      <View style={layout.row}>
+        <View style={styles.text}>
+          <Text role="heading" variant="label" color={isForgotten ? 'warning' : 'accent'}>
+            {isForgotten ? 'Unfinished workout' : 'Workout in progress'}
+          </Text>
+          <Text variant="caption">
+            {joinDetails(sets.length > 0 && getWorkoutName(sets), formatCount(sets.length, 'set'), start)}
+          </Text>
+        </View>
+        {useRestStatus()}
+      </View>
+      {isForgotten ? (
+        <View style={layout.row}>
+          <Button label="Save" icon="check" tone="light" onPress={workout.onSave} style={layout.fill} />
+          <Button
+            label="Discard"
+            icon="delete"
+            tone="neutral"
+            onPress={workout.onDiscard}
+            style={layout.fill}
+          />
+        </View>
+      ) : (
+        <Button label="Finish workout" icon="finish" tone="neutral" onPress={workout.onFinish} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ text: { flex: 1, gap: 2 } });

@@ -1,0 +1,65 @@
+import { View } from 'react-native';
+
+import { Badge } from '../../components/badge';
+import { layout } from '../../components/layout';
+import { Card } from '../../components/phone/card';
+import { PhoneScreen } from '../../components/phone/phone-screen';
+import { SegmentedControl } from '../../components/phone/segmented-control';
+import { StepperCard } from '../../components/phone/stepper-card';
+import { Numeral } from '../../components/numeral';
+import { Text } from '../../components/text';
+import type { ExerciseId } from '../../domain/exercises';
+import { COUNT_MODE_OPTIONS } from '../shared/count-modes';
+import { ExerciseHeader } from '../shared/exercise-header';
+import { formatSets } from '../shared/format';
+import { goBack } from '../shared/navigation';
+import { useWeightField } from '../weight/use-weight-field';
+import { WeightCard } from '../weight/weight-card';
+import { useSetSetup } from './use-set-setup';
+
+const COUNT_MODE_HINTS = {
+  auto: 'Strap the phone to your forearm to count automatically.',
+  tap: 'Double-tap the big number after each rep.',
+};
+
+export function PhoneSetSetup({ exerciseId }: { exerciseId: ExerciseId }) {
+  const { exercise, lastTimeSets, weight, restTime, countMode, ...model } = useSetSetup(exerciseId);
+  const weightField = useWeightField(weight);
+  const subtitle = lastTimeSets ? `Last time: ${formatSets(lastTimeSets, weight.unit)}` : exercise.equipment;
+
+  return (
+    <PhoneScreen
+      title={exercise.name}
+      header={<ExerciseHeader exerciseId={exerciseId} subtitle={subtitle} />}
+      status={model.restStatus}
+      onBack={goBack}
+      mainAction={{ ...model.mainAction, isDisabled: weightField.errorMessage !== undefined }}
+    >
+      <WeightCard title="Weight" field={weightField} />
+      <StepperCard
+        title="Rest"
+        stepper={restTime.stepper}
+        renderValue={(bounds) => <Numeral {...bounds}>{restTime.text}</Numeral>}
+      />
+      <Card>
+        <Text variant="caption">Counting</Text>
+        {exercise.countMode === 'auto' ? (
+          <SegmentedControl
+            label="Counting"
+            segments={Object.values(COUNT_MODE_OPTIONS)}
+            value={countMode}
+            onChange={model.onChangeCountMode}
+          />
+        ) : (
+          <View style={layout.row}>
+            <Badge icon="tap" color="rest">
+              Tap
+            </Badge>
+            <Text style={layout.fill}>Your arms stay still on this one.</Text>
+          </View>
+        )}
+        <Text variant="caption">{COUNT_MODE_HINTS[countMode]}</Text>
+      </Card>
+    </PhoneScreen>
+  );
+}

@@ -1,0 +1,59 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '../../components/icon';
+import { layout } from '../../components/layout';
+import { ListRow } from '../../components/list-row';
+import { Text } from '../../components/text';
+import { useTheme } from '../../components/theme';
+import { ValueTile } from '../../components/watch/value-tile';
+import { WatchPage } from '../../components/watch/watch-page';
+import { WatchScreen } from '../../components/watch/watch-screen';
+import type { ExerciseId } from '../../domain/exercises';
+import { COUNT_MODE_OPTIONS } from '../shared/count-modes';
+import { formatTopSet } from '../shared/format';
+import { goBack } from '../shared/navigation';
+import { NextWeightTile } from '../weight/next-weight-tile';
+import { useSetSetup } from './use-set-setup';
+
+export function WatchSetSetup({ exerciseId }: { exerciseId: ExerciseId }) {
+  const { exercise, lastTimeSets, weight, restTime, countMode, ...model } = useSetSetup(exerciseId);
+  const { width, height } = useTheme();
+  const tileSize = { width: width * 0.43, height: height * 0.35 };
+  const mode = COUNT_MODE_OPTIONS[countMode];
+  const isTapOnly = exercise.countMode === 'tap';
+
+  const firstPage = (
+    <WatchPage title={exercise.name} status={model.restStatus} mainAction={model.mainAction}>
+      <Text variant="caption" fitWidth={width * 0.8} style={styles.lastTime}>
+        {lastTimeSets ? `Last: ${formatTopSet(lastTimeSets, weight.unit)}` : `${mode.label} counting`}
+      </Text>
+      <View style={[layout.centeredRow, styles.tiles]}>
+        <NextWeightTile {...tileSize} exerciseId={exerciseId} />
+        <ValueTile
+          {...tileSize}
+          label={`Rest, ${restTime.text}`}
+          value={restTime.text}
+          caption="rest"
+          onPress={() => router.navigate({ pathname: '/rest-time', params: { exerciseId } })}
+        />
+      </View>
+    </WatchPage>
+  );
+
+  return (
+    <WatchScreen firstPage={firstPage} onBack={goBack}>
+      <ListRow
+        title="Counting"
+        subtitle={isTapOnly ? 'Tap only' : mode.label}
+        trailing={<Icon name={mode.icon} color={mode.iconColor} />}
+        onPress={isTapOnly ? undefined : () => model.onChangeCountMode(countMode === 'auto' ? 'tap' : 'auto')}
+      />
+    </WatchScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  lastTime: { marginTop: 1 },
+  tiles: { flex: 1 },
+});

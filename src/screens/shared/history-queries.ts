@@ -1,0 +1,44 @@
+import { useQuery } from '@tanstack/react-query';
+import type { Dayjs } from 'dayjs';
+import { useIsFocused } from 'expo-router';
+
+import { findRecordSetIds } from '../../domain/records';
+import type { WorkoutSet } from '../../domain/schemas';
+import { getExerciseIds } from '../../domain/workout-queries';
+import type { HistoryStore } from '../../storage/history-store';
+import { useRuntime } from './runtime';
+
+export const LOCAL_DATE_FORMAT = 'YYYY-MM-DD';
+
+/**
+ * Reads from History; the result is undefined while loading. Each commit invalidates every query, and
+ * one on a covered screen runs again only when that screen is shown.
+ */
+export function useHistoryQuery<Result>(
+  queryKey: unknown[],
+  read: (history: HistoryStore) => Promise<Result>,
+) {
+  const { history } = useRuntime();
+  return useQuery({ queryKey, queryFn: () => read(history), subscribed: useIsFocused() }).data;
+}
+
+export function useLastPerformances() {
+  return useHistoryQuery(['last-performances'], (history) => history.getLastPerformances());
+}
+
+export function useDayTotals(firstDay: Dayjs, dayCount: number) {
+  const firstDate = firstDay.format(LOCAL_DATE_FORMAT);
+  const lastDate = firstDay.add(dayCount - 1, 'day').format(LOCAL_DATE_FORMAT);
+  return useHistoryQuery(['day-totals', firstDate, lastDate], (history) =>
+    history.listDayTotals(firstDate, lastDate),
+  );
+}
+
+/** Ids of the `sets` that beat a record, in the workout that started at `startedAt`. */
+export function useRecordSetIds(sets: WorkoutSet[], startedAt: string): Set<string> {
+  const exerciseIds = getExerciseIds(sets);
+  const earlierRecords = useHistoryQuery(['records-before', startedAt, exerciseIds], (history) =>
+    history.getRecordsBefore(exerciseIds, startedAt),
+  );
+  return findRecordSetIds(sets, earlierRecords ?? {});
+}

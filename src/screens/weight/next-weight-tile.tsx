@@ -1,0 +1,24 @@
+import { ValueTile } from '../../components/watch/value-tile';
+import type { ExerciseId } from '../../domain/exercises';
+import { openNextWeight } from '../shared/navigation';
+import { useNextWeightControl } from './weight-control';
+
+export function NextWeightTile({
+  exerciseId,
+  ...size
+}: {
+  exerciseId: ExerciseId;
+  width: number;
+  height: number;
+}) {
+  const { weight, text, unit, description } = useNextWeightControl(exerciseId);
+  return (
+    <ValueTile
+      {...size}
+      label={`Weight, ${description}`}
+      value={text}
+      caption={weight === null ? 'weight' : unit}
+      onPress={() => openNextWeight(exerciseId)}
+    />
+  );
+}

@@ -1,0 +1,25 @@
+import { Badge } from '../../components/badge';
+import type { IconName } from '../../components/icon';
+import type { WorkoutSet } from '../../domain/schemas';
+
+export interface SetMarker {
+  icon: IconName;
+  text: string;
+}
+
+/** A doubt about the count takes priority over a record. */
+export function getSetMarker(set: WorkoutSet, isRecord: boolean): SetMarker | undefined {
+  if (set.reps === 0) return { icon: 'warning', text: 'No reps' };
+  if (set.hasSampleGap) return { icon: 'warning', text: 'Check reps' };
+  return isRecord ? { icon: 'record', text: 'Record' } : undefined;
+}
+
+export function SetMarkerBadge({ marker }: { marker: SetMarker | undefined }) {
+  return (
+    marker && (
+      <Badge icon={marker.icon} color="warning">
+        {marker.text}
+      </Badge>
+    )
+  );
+}

@@ -1,0 +1,46 @@
+import { useState } from 'react';
+
+import { Notice } from '../../components/notice';
+import { type SaveResult, STORAGE_FULL_MESSAGE } from '../../workout/workout-controller';
+import { ResumeRedirect } from '../root/entry-redirects';
+import { confirmWorkoutRemoval, getResumeHref, resetStack } from '../shared/navigation';
+import { useController, useWorkoutState } from '../shared/runtime';
+import { useRetainedValue } from '../shared/use-retained-value';
+import { WorkoutView } from './workout-view';
+
+function getSaveNotice(saveResult: SaveResult | undefined, setCount: number) {
+  if (saveResult === 'write-failed') return <Notice icon="storage" message={STORAGE_FULL_MESSAGE} />;
+  if (saveResult === 'no-sets' && setCount === 0)
+    return <Notice icon="warning" message="Add at least one set" />;
+  return undefined;
+}
+
+export function SummaryScreen() {
+  const controller = useController();
+  const workout = useRetainedValue(useWorkoutState((state) => state.activeWorkout));
+  const [saveResult, setSaveResult] = useState<SaveResult>();
+  if (!workout) return <ResumeRedirect />;
+
+  async function saveWorkout() {
+    const result = await controller.saveWorkout();
+    setSaveResult(result);
+    if (result === 'saved') resetStack('/');
+  }
+
+  return (
+    <WorkoutView
+      workout={workout}
+      actionNotice={getSaveNotice(saveResult, workout.sets.length)}
+      mainAction={{ label: 'Save', onPress: saveWorkout }}
+      otherActions={[
+        { label: 'Continue workout', icon: 'play', onPress: () => resetStack(getResumeHref(workout)) },
+        {
+          label: 'Discard',
+          icon: 'delete',
+          tone: 'destructive',
+          onPress: () => confirmWorkoutRemoval(workout.id),
+        },
+      ]}
+    />
+  );
+}

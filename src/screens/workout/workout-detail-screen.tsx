@@ -1,0 +1,22 @@
+import { MissingWorkoutScreen } from '../root/not-found-screen';
+import { confirmWorkoutRemoval } from '../shared/navigation';
+import { useWorkout } from '../shared/use-workout';
+import { WorkoutView } from './workout-view';
+
+export function WorkoutDetailScreen() {
+  const { workout, isLoading } = useWorkout();
+  if (!workout) return <MissingWorkoutScreen isLoading={isLoading} />;
+  return (
+    <WorkoutView
+      workout={workout}
+      otherActions={[
+        {
+          label: 'Delete workout',
+          icon: 'delete',
+          tone: 'destructive',
+          onPress: () => confirmWorkoutRemoval(workout.id),
+        },
+      ]}
+    />
+  );
+}
