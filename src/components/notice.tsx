@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: 56,
-    marginBottom: 10,
+
     borderRadius: CARD_RADIUS,
   },
   phoneMessage: { flex: 1, paddingLeft: CARD_PADDING, paddingRight: 4, paddingVertical: 10 },

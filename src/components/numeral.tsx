@@ -15,6 +15,7 @@ export function getNumeralStyle(fontSize: number, color: ColorName): TextStyle {
     fontFamily: fonts.display,
     fontSize,
     fontVariant: ['tabular-nums'],
+    letterSpacing: -0.015 * fontSize,
     includeFontPadding: false,
   };
 }

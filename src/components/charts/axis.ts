@@ -1,13 +1,12 @@
 import { getLocalTime } from '../../domain/local-time';
 
-const TARGET_INTERVAL_COUNT = 3;
 const ROUND_STEP_MULTIPLES = [1, 2, 5];
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** Returns at least two evenly spaced whole, round values that enclose `minimum` to `maximum`. */
-export function getValueTicks(minimum: number, maximum: number): number[] {
+export function getValueTicks(minimum: number, maximum: number, targetIntervalCount: number): number[] {
   const span = maximum - minimum || maximum / 5;
-  const exactStep = Math.max(1, span / TARGET_INTERVAL_COUNT);
+  const exactStep = Math.max(1, span / targetIntervalCount);
   const magnitude = 10 ** Math.floor(Math.log10(exactStep));
   const step = magnitude * (ROUND_STEP_MULTIPLES.find((multiple) => multiple * magnitude >= exactStep) ?? 10);
 

@@ -41,7 +41,7 @@ export function LineChart({ label, points, width, height, formatValue }: LineCha
   const times = points.map((point) => point.timeMs);
   const [firstMs, lastMs] = [Math.min(...times), Math.max(...times)];
   const bestIndex = values.indexOf(Math.max(...values));
-  const valueTicks = getValueTicks(Math.min(...values), Math.max(...values));
+  const valueTicks = getValueTicks(Math.min(...values), Math.max(...values), isWatch ? 2 : 4);
   const valueLabelWidth = Math.max(
     ...valueTicks.map((tick) => estimateTextWidth(formatValue(tick), fontSize)),
   );

@@ -17,7 +17,8 @@ export interface PhoneFrameProps {
   /** Shown directly above the main action. */
   actionNotice?: ReactNode;
   mainAction?: Action;
-  children: ReactNode;
+  /** Without a footer the content scrolls under the home indicator, and must end with `bottomInset`. */
+  renderContent: (bottomInset: number) => ReactNode;
 }
 
 /** Safe areas, the navigation bar, and a footer that stays above the keyboard. */
@@ -27,12 +28,14 @@ export function PhoneFrame({
   barAction,
   actionNotice,
   mainAction,
-  children,
+  renderContent,
 }: PhoneFrameProps) {
   const { insets } = useTheme();
-  const notices = use(ScreenNoticesContext);
+  const screenNotices = use(ScreenNoticesContext);
+  const notices = actionNotice ?? screenNotices;
+  const hasFooter = Boolean(notices || mainAction);
   return (
-    <View style={[styles.frame, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+    <View style={[styles.frame, { paddingTop: insets.top, paddingBottom: hasFooter ? insets.bottom : 0 }]}>
       <KeyboardAvoidingView behavior="padding" style={layout.fill}>
         {onBack && (
           <View style={styles.bar}>
@@ -47,11 +50,13 @@ export function PhoneFrame({
             </View>
           </View>
         )}
-        {children}
-        <View style={[styles.footer, mainAction && styles.actionFooter]}>
-          {actionNotice ?? notices}
-          {mainAction && <Button {...mainAction} isLarge />}
-        </View>
+        {renderContent(hasFooter ? 0 : insets.bottom)}
+        {hasFooter && (
+          <View style={styles.footer}>
+            {notices}
+            {mainAction && <Button {...mainAction} isLarge />}
+          </View>
+        )}
       </KeyboardAvoidingView>
     </View>
   );
@@ -62,6 +67,5 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', minHeight: TARGET_SIZE, paddingHorizontal: 4 },
   barSide: { flexGrow: 1, flexBasis: 96, flexDirection: 'row' },
   barEnd: { justifyContent: 'flex-end' },
-  footer: { paddingHorizontal: PHONE_MARGIN },
-  actionFooter: { paddingVertical: 10 },
+  footer: { gap: 10, paddingHorizontal: PHONE_MARGIN, paddingVertical: 10 },
 });

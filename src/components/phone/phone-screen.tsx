@@ -17,10 +17,11 @@ import { PhoneFrame, type PhoneFrameProps } from './phone-frame';
 const TITLE_COLLAPSE_OFFSET = 44;
 const CONTENT_GAP = 12;
 
-export interface PhoneScreenProps extends PhoneFrameProps {
+export interface PhoneScreenProps extends Omit<PhoneFrameProps, 'renderContent'> {
   title?: string;
   /** Replaces the large title. */
   header?: ReactNode;
+  children: ReactNode;
 }
 
 /** A large title that moves into the navigation bar once it has scrolled away. */
@@ -37,25 +38,29 @@ function useCollapsingTitle(title: string | undefined) {
         {title}
       </Text>
     ),
-    scrollProps: {
-      contentContainerStyle: styles.content,
+    getScrollProps: (bottomInset: number) => ({
+      contentContainerStyle: [styles.content, { paddingBottom: CONTENT_GAP + bottomInset }],
       indicatorStyle: 'white' as const,
       scrollEventThrottle: 32,
       onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) =>
         setIsCollapsed(event.nativeEvent.contentOffset.y > TITLE_COLLAPSE_OFFSET),
-    },
+    }),
   };
 }
 
 export function PhoneScreen({ title, header, status, children, ...frameProps }: PhoneScreenProps) {
-  const { largeTitle, barTitle, scrollProps } = useCollapsingTitle(title);
+  const { largeTitle, barTitle, getScrollProps } = useCollapsingTitle(title);
   return (
-    <PhoneFrame {...frameProps} status={status ?? barTitle}>
-      <ScrollView {...scrollProps} keyboardShouldPersistTaps="handled">
-        {header ?? largeTitle}
-        {children}
-      </ScrollView>
-    </PhoneFrame>
+    <PhoneFrame
+      {...frameProps}
+      status={status ?? barTitle}
+      renderContent={(bottomInset) => (
+        <ScrollView {...getScrollProps(bottomInset)} keyboardShouldPersistTaps="handled">
+          {header ?? largeTitle}
+          {children}
+        </ScrollView>
+      )}
+    />
   );
 }
 
@@ -66,7 +71,7 @@ export function PhoneListScreen<Item>({
   children,
   ...frameProps
 }: PhoneScreenProps & { list: FlatListProps<Item> }) {
-  const { largeTitle, barTitle, scrollProps } = useCollapsingTitle(title);
+  const { largeTitle, barTitle, getScrollProps } = useCollapsingTitle(title);
   const header = (
     <View style={styles.listHeader}>
       {largeTitle}
@@ -74,9 +79,13 @@ export function PhoneListScreen<Item>({
     </View>
   );
   return (
-    <PhoneFrame {...frameProps} status={barTitle}>
-      <FlatList {...scrollProps} {...list} ListHeaderComponent={header} />
-    </PhoneFrame>
+    <PhoneFrame
+      {...frameProps}
+      status={barTitle}
+      renderContent={(bottomInset) => (
+        <FlatList {...getScrollProps(bottomInset)} {...list} ListHeaderComponent={header} />
+      )}
+    />
   );
 }
 
@@ -86,7 +95,6 @@ const styles = StyleSheet.create({
     gap: CONTENT_GAP,
     paddingHorizontal: PHONE_MARGIN,
     paddingTop: 4,
-    paddingBottom: 12,
   },
   listHeader: { gap: CONTENT_GAP },
 });

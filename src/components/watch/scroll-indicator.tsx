@@ -8,7 +8,7 @@ import type { ScrollState } from './scroll-context';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
-const EDGE_INSET = 4;
+const EDGE_INSET = 3;
 const STRAIGHT_TRACK_LENGTH = 56;
 const MIN_THUMB_FRACTION = 0.2;
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Stat } from '../stat';
+import { Numeral, Quantity } from '../numeral';
 import { Stepper, type StepperControl } from '../stepper';
 import { TARGET_SIZE, useTheme } from '../theme';
 import { SwipeBack } from './swipe-back';
@@ -9,7 +9,7 @@ import { WATCH_PAGE_MARGIN, WatchPage } from './watch-page';
 interface StepperPageProps {
   title: string;
   value: string;
-  unit: string;
+  unit?: string;
   stepper: StepperControl;
   onDone: () => void;
   /** One row of controls under the stepper. */
@@ -19,16 +19,18 @@ interface StepperPageProps {
 /** A whole watch screen for changing one value. */
 export function StepperPage({ title, value, unit, stepper, onDone, children }: StepperPageProps) {
   const { width, sizes } = useTheme();
+  const bounds = { size: sizes.timer, maxWidth: width - 2 * (WATCH_PAGE_MARGIN + TARGET_SIZE) };
   return (
     <SwipeBack onBack={onDone}>
       <WatchPage title={title} mainAction={{ label: 'Done', onPress: onDone }}>
         <Stepper {...stepper}>
-          <Stat
-            value={value}
-            label={unit}
-            size={sizes.timer}
-            maxWidth={width - 2 * (WATCH_PAGE_MARGIN + TARGET_SIZE)}
-          />
+          {unit === undefined ? (
+            <Numeral {...bounds}>{value}</Numeral>
+          ) : (
+            <Quantity {...bounds} unit={unit}>
+              {value}
+            </Quantity>
+          )}
         </Stepper>
         {children}
       </WatchPage>

@@ -33,7 +33,7 @@ function useListLayout(hasFirstPage: boolean) {
     minHeight: height + paddingTop,
     paddingTop,
     paddingBottom: isRound ? centeringPadding : 10,
-    paddingHorizontal: isRound ? Math.round(width / 16) : 9,
+    paddingHorizontal: isRound ? Math.round(width / 15) : 9,
   };
   return { contentContainerStyle, initialOffset: paddingTop };
 }

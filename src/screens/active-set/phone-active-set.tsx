@@ -16,7 +16,8 @@ import { RepCountRow } from './rep-count';
 import { RepTarget } from './rep-target';
 import { type ActiveSetModel, NO_MOVEMENT_MESSAGE, SENSOR_OFF_MESSAGE } from './use-active-set';
 
-const CORRECTION_BUTTON_DIAMETER = 64;
+const CORRECTION_BUTTON_DIAMETER = 60;
+const REP_AREA_PADDING = 10;
 const VISIBLE_EARLIER_SET_COUNT = 2;
 
 function SensorNotice({ set, isSensorUnavailable, isMovementMissing, switchToTapsAction }: ActiveSetModel) {
@@ -55,18 +56,18 @@ export function PhoneActiveSet(model: ActiveSetModel) {
         {isTapMode && <Touchable {...model.tapAction} style={[layout.overlay, styles.tapPad]} />}
         <RepCountRow
           size={Math.min(sizes.repCount, height / 4)}
-          maxWidth={width - 2 * (PHONE_MARGIN + CORRECTION_BUTTON_DIAMETER + 4)}
+          maxWidth={width - 2 * (PHONE_MARGIN + REP_AREA_PADDING + CORRECTION_BUTTON_DIAMETER)}
           buttonDiameter={CORRECTION_BUTTON_DIAMETER}
         />
-        <View style={layout.ignoreTouches}>
+        <View style={[layout.ignoreTouches, styles.repCaptions]}>
           <Text color={isTapMode ? 'rest' : 'secondary'} isCentered>
             {isTapMode ? 'Double-tap here for each rep' : 'reps'}
           </Text>
+          {lastTimeSet && (
+            <RepTarget targetReps={lastTimeSet.reps} caption={`Last time: ${formatSet(lastTimeSet, unit)}`} />
+          )}
         </View>
       </View>
-      {lastTimeSet && (
-        <RepTarget targetReps={lastTimeSet.reps} caption={`Last time: ${formatSet(lastTimeSet, unit)}`} />
-      )}
       {earlierSets.length > 0 && (
         <Section>
           {earlierSets
@@ -86,9 +87,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     gap: 8,
-    marginHorizontal: -10,
-    paddingHorizontal: 10,
-    paddingVertical: 12,
+    padding: REP_AREA_PADDING,
   },
+  repCaptions: { gap: 20 },
   tapPad: { borderRadius: 32, backgroundColor: colors.card },
 });

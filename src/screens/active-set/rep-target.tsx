@@ -31,7 +31,7 @@ export function RepTarget({ targetReps, caption }: { targetReps: number; caption
 }
 
 const styles = StyleSheet.create({
-  target: { gap: 12, marginBottom: 8 },
+  target: { gap: 12 },
   segments: { flexDirection: 'row', justifyContent: 'center', gap: 6, paddingHorizontal: 24 },
   segment: { flex: 1, maxWidth: 32, height: 8, borderRadius: 4, backgroundColor: colors.control },
   reached: { backgroundColor: colors.accent },

@@ -5,6 +5,7 @@ import { Icon } from '../../components/icon';
 import { ListRow } from '../../components/list-row';
 import { Quantity } from '../../components/numeral';
 import { Section } from '../../components/section';
+import { Text } from '../../components/text';
 import { useTheme } from '../../components/theme';
 import { ChoiceRow } from '../../components/watch/choice-row';
 import { WatchItem } from '../../components/watch/watch-item';
@@ -16,7 +17,15 @@ import type { ExerciseProgressModel } from './use-exercise-progress';
 export function WatchExerciseProgress({ exercise, metrics, metric, ...model }: ExerciseProgressModel) {
   const { width, height } = useTheme();
   return (
-    <WatchScreen title={exercise.name} onBack={goBack}>
+    <WatchScreen
+      title={exercise.name}
+      status={
+        <Text variant="status" color="secondary">
+          {metric.label}
+        </Text>
+      }
+      onBack={goBack}
+    >
       <WatchItem>
         <View style={styles.chart}>
           <Quantity size={width / 7} maxWidth={width * 0.7} unit={model.valueUnit} color="accent">

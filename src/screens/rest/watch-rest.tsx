@@ -17,14 +17,14 @@ import { useNextWeightControl } from '../weight/weight-control';
 import { RestTimeNumeral } from './rest-status';
 import { ALERT_DENIED_MESSAGE, type RestModel } from './use-rest';
 
-const RING_WIDTH = 6;
+const RING_WIDTH = 5;
 /** Leaves room for the Skip button under the ring of a rectangular watch. */
 const RECTANGULAR_RING_GAP = 54;
 
 function useRingShape(): RingShape {
   const { width, height, isRound } = useTheme();
   const path = isRound
-    ? createArcPath({ center: width / 2, radius: width / 2 - 5, startDegrees: 228, sweepDegrees: 264 })
+    ? createArcPath({ center: width / 2, radius: width / 2 - 4, startDegrees: 228, sweepDegrees: 264 })
     : createArchPath(width, height - RECTANGULAR_RING_GAP, 10, 36);
   return { ...path, width, height, strokeWidth: RING_WIDTH };
 }
@@ -39,11 +39,11 @@ export function WatchRest({ set, marker, actions, isAlertDenied, startedAtMs, en
   const firstPage = (
     <View style={[styles.page, { width, height }]}>
       <CountdownRing shape={useRingShape()} startedAtMs={startedAtMs} endsAtMs={endsAtMs} isOver={false} />
-      <View style={[styles.content, { paddingTop: height * 0.11 }]}>
+      <View style={[styles.content, { paddingTop: height * 0.125 }]}>
         <Text role="heading" variant="title" color={isAlertDenied ? 'warning' : 'rest'}>
           {isAlertDenied ? 'Alerts off' : 'Rest'}
         </Text>
-        <View style={[layout.spreadRow, { paddingHorizontal: timerMargin }]}>
+        <View style={[layout.spreadRow, styles.timerRow, { paddingHorizontal: timerMargin }]}>
           <RoundButton {...actions.shorten} text="−15" diameter={buttonDiameter} />
           <RestTimeNumeral
             endsAtMs={endsAtMs}
@@ -84,5 +84,7 @@ export function WatchRest({ set, marker, actions, isAlertDenied, startedAtMs, en
 
 const styles = StyleSheet.create({
   page: { alignSelf: 'center' },
+  // The chip's target is taller than its pill, so the timer can sit closer to the screen's widest line.
+  timerRow: { marginTop: 4, marginBottom: -4 },
   content: { flex: 1, alignItems: 'center', justifyContent: 'space-evenly' },
 });

@@ -2,12 +2,10 @@ import { DarkTheme, Stack, ThemeProvider, usePathname } from 'expo-router';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { DoublePressGuard } from '../../components/double-press-guard';
-import { ScreenNoticesContext } from '../../components/screen-notices';
 import { colors, useTheme } from '../../components/theme';
-import { WorkoutNotices } from './workout-notices';
+import { WorkoutNoticesProvider } from './workout-notices';
 
 const NAVIGATION_THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.background } };
-const NOTICES = <WorkoutNotices />;
 
 function RouteChangeGuard() {
   return <DoublePressGuard key={usePathname()} />;
@@ -18,7 +16,7 @@ export function RootStack() {
   const animation = useReducedMotion() || isWatch ? 'fade' : 'default';
   return (
     <ThemeProvider value={NAVIGATION_THEME}>
-      <ScreenNoticesContext value={NOTICES}>
+      <WorkoutNoticesProvider>
         <Stack screenOptions={{ headerShown: false, animation }}>
           <Stack.Screen name="index" />
           <Stack.Screen name="active-set" options={{ animation: 'fade', gestureEnabled: false }} />
@@ -28,7 +26,7 @@ export function RootStack() {
             options={{ animation: 'fade', presentation: isWatch ? 'card' : 'transparentModal' }}
           />
         </Stack>
-      </ScreenNoticesContext>
+      </WorkoutNoticesProvider>
       <RouteChangeGuard />
     </ThemeProvider>
   );

@@ -1,16 +1,21 @@
+import type { PropsWithChildren } from 'react';
+
 import { Notice } from '../../components/notice';
+import { ScreenNoticesContext } from '../../components/screen-notices';
 import { useTheme } from '../../components/theme';
 import { STORAGE_FULL_MESSAGE } from '../../workout/workout-controller';
 import { formatSet } from '../shared/format';
 import { useController, useDisplayUnit, useWorkoutState } from '../shared/runtime';
 
-export function WorkoutNotices() {
+export function WorkoutNoticesProvider({ children }: PropsWithChildren) {
   const { isWatch } = useTheme();
   const controller = useController();
   const unit = useDisplayUnit();
   const hasUnwrittenChanges = useWorkoutState((state) => state.hasUnwrittenChanges);
-  const deletedSet = useWorkoutState((state) => state.deletedSet);
-  return (
+  // A watch offers Undo on Edit Set instead, because a notice could be scrolled out of view.
+  const deletedSet = useWorkoutState((state) => (isWatch ? null : state.deletedSet));
+
+  const notices = (hasUnwrittenChanges || deletedSet) && (
     <>
       {hasUnwrittenChanges && (
         <Notice
@@ -19,8 +24,7 @@ export function WorkoutNotices() {
           action={{ label: 'Try again', onPress: controller.retryWrite }}
         />
       )}
-      {/* A watch offers Undo on Edit Set instead, because a notice could be scrolled out of view. */}
-      {deletedSet && !isWatch && (
+      {deletedSet && (
         <Notice
           icon="delete"
           message={`Deleted ${formatSet(deletedSet, unit)}`}
@@ -30,4 +34,5 @@ export function WorkoutNotices() {
       )}
     </>
   );
+  return <ScreenNoticesContext value={notices}>{children}</ScreenNoticesContext>;
 }

@@ -15,9 +15,9 @@ export function WatchWeightPage({ control }: { control: WeightControl }) {
   const stepSize = isFineStep ? WEIGHT_RESOLUTION : PLATE_STEP[control.unit];
   return (
     <StepperPage
-      title="Weight"
+      title={`Weight in ${control.unit}`}
       value={control.text}
-      unit={control.unit}
+
       stepper={createWeightStepper(control, stepSize)}
       onDone={goBack}
     >
