@@ -30,13 +30,27 @@ async function hasTables(database: SqlDatabase): Promise<boolean> {
   return rows.length > 0;
 }
 
-/** The file has only a few pages, so each launch can check all of them. */
-async function checkIntegrity(database: SqlDatabase): Promise<void> {
-  const intactRows = await database.getAllAsync(
-    "SELECT 1 FROM tinybase, pragma_quick_check WHERE json_valid(store) AND quick_check = 'ok'",
+/** Checks all of the file's few pages, and that its one row is a JSON array, as tinybase writes it. */
+async function readStoredJson(database: SqlDatabase): Promise<string> {
+  const [row] = await database.getAllAsync<{ store: string }>(
+    `SELECT store FROM tinybase, pragma_quick_check
+     WHERE quick_check = 'ok' AND json_valid(store) AND store LIKE '[%'`,
     [],
   );
-  if (intactRows.length !== 1) throw new DatabaseError('current-state', 'corrupt');
+  if (!row) throw new DatabaseError('current-state', 'corrupt');
+  return row.store;
+}
+
+async function loadStore(store: Store, persister: ExpoSqlitePersister, database: SqlDatabase): Promise<void> {
+  const json = await readStoredJson(database);
+  // tinybase drops what it cannot hold, such as a row that is no object. The original text then stays
+  // on disk as a hidden row.
+  let hasDroppedContent = false;
+  const listenerId = store.addInvalidCellListener(null, null, null, () => (hasDroppedContent = true));
+  await persister.load();
+  store.delListener(listenerId);
+  if (hasDroppedContent) store.addRow('OriginalContent', { json });
+  checkSchemaVersion(store);
 }
 
 /** Writes nothing. Rejects with a DatabaseError when the file cannot be used. */
@@ -49,11 +63,7 @@ export function openCurrentStateStore(databases: Pick<Databases, 'open'>): Promi
 
     try {
       // The persister reports an error when it loads a new database.
-      if (await hasTables(database)) {
-        await checkIntegrity(database);
-        await persister.load();
-        checkSchemaVersion(store);
-      }
+      if (await hasTables(database)) await loadStore(store, persister, database);
     } catch (error) {
       await persister.destroy();
       throw error;
