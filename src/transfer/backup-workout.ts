@@ -5,23 +5,48 @@ import { type Workout, WorkoutHeaderSchema, WorkoutSetSchema } from '../domain/s
 import { SET_FIELDS } from './backup-format';
 import { assertUniqueIds, parseRecord } from './backup-validation';
 
-const LocalStartSchema = v.pick(WorkoutHeaderSchema, ['startedAt', 'utcOffsetMinutes']);
+const StoredTimestampSchema = WorkoutHeaderSchema.entries.startedAt;
+
+/** `Date` rolls a day such as 30 February over into the next month. */
+function hasValidDate(timestamp: string): boolean {
+  const date = timestamp.slice(0, 'YYYY-MM-DD'.length);
+  return v.is(StoredTimestampSchema, `${date}T00:00:00.000Z`);
+}
+
+/** Some JSON tools rewrite timestamps: they drop trailing zeros, or replace the Z with an offset. */
+const TimestampSchema = v.union([
+  StoredTimestampSchema,
+  v.pipe(
+    v.string(),
+    v.isoTimestamp(),
+    v.check(hasValidDate),
+    v.transform((timestamp) => new Date(timestamp).toJSON()),
+    StoredTimestampSchema,
+  ),
+]);
 
 const SavedWorkoutSchema = v.object({
   ...WorkoutHeaderSchema.entries,
   status: v.literal('saved'),
+  startedAt: TimestampSchema,
+  endedAt: v.nullable(TimestampSchema),
   sets: v.array(v.unknown()),
 });
 
 const EndedSetSchema = v.object({
   ...WorkoutSetSchema.entries,
-  endedAt: v.unwrap(WorkoutSetSchema.entries.endedAt),
+  startedAt: TimestampSchema,
+  endedAt: TimestampSchema,
+  lastRepAt: v.nullable(TimestampSchema),
 });
+
+const LocalStartSchema = v.pick(SavedWorkoutSchema, ['startedAt', 'utcOffsetMinutes']);
 
 /** "workout 4 (8 Jan 2027)", without the date if the entry has no valid one. */
 export function describeWorkout(entry: unknown, workoutIndex: number): string {
   const name = `workout ${workoutIndex + 1}`;
-  return v.is(LocalStartSchema, entry) ? `${name} (${getLocalStartTime(entry).format('D MMM YYYY')})` : name;
+  const localStart = v.safeParse(LocalStartSchema, entry);
+  return localStart.success ? `${name} (${getLocalStartTime(localStart.output).format('D MMM YYYY')})` : name;
 }
 
 /** Returns null, which fails validation, if `row` does not have one value for each of `SET_FIELDS`. */

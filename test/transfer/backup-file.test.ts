@@ -87,6 +87,8 @@ describe('a version 1 file', () => {
     ['with a byte-order mark', `\uFEFF${VERSION_1_TEXT}`],
     ['with CRLF line endings', VERSION_1_TEXT.replaceAll('\n', '\r\n')],
     ['indented, with its keys reordered', JSON.stringify(JSON.parse(VERSION_1_TEXT), reverseKeys, '\t')],
+    ['without trailing zeros in its times', VERSION_1_TEXT.replaceAll(/\.?0+Z/g, 'Z')],
+    ['with a time in another zone', VERSION_1_TEXT.replaceAll('17:00:00.000Z', '22:30:00+05:30')],
   ])('is restored whole %s', async (_, text) => {
     const { restoreBackup, readData } = await createTransferFixture();
 
@@ -156,6 +158,7 @@ describe('an invalid value', () => {
     ['"high"', '"extreme"', 'its settings section has no valid sensitivity'],
     ['"restSeconds":45', '"restSeconds":5', 'exercise setting 2 has no valid rest time'],
     ['"2027-01-09T01:36:08.000Z"', '"2027-02-30T01:36:08.000Z"', 'workout 2 has no valid start time'],
+    ['01:36:08.000Z', '01:36:08', 'workout 2 has no valid start time'],
     ['"note":null', '"note":7', 'workout 2 (8 Jan 2027) has no valid note'],
     ['"saved"', '"active"', 'workout 1 (6 Jan 2027) has no valid status'],
     ['"2027-01-06T17:02:30.000Z"', 'null', 'set 2 of workout 1 (6 Jan 2027) has no valid end time'],
