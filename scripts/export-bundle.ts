@@ -6,6 +6,7 @@ import { runExpo } from './run-expo';
 export const ANDROID_BYTECODE_TARGET_BYTES = 6_000_000;
 
 export interface ExportedBundle {
+  /** Without debug information, which goes into the source map as it does in a release build. */
   bytecodeSizeBytes: number;
   /** Every bundled module's path, relative to the project root. */
   sourcePaths: string[];
