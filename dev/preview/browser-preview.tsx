@@ -1,6 +1,6 @@
 import './preview.css';
 
-import { Suspense, use } from 'react';
+import { use } from 'react';
 
 import { App } from '../../src/app-root';
 import { colors, fonts } from '../../src/components/theme';
@@ -23,12 +23,8 @@ installSvgWarningFilter();
 // A task fails on a damaged database. The app still starts, and shows its screen for that.
 const pendingTasks = runPendingTasks().catch(console.warn);
 
-function PreviewApp() {
-  use(pendingTasks);
-  return <App services={previewServices} />;
-}
-
 export function BrowserPreview() {
+  use(pendingTasks);
   return (
     <div className="preview" style={THEME_PROPERTIES}>
       <aside aria-label="Device controls">
@@ -41,9 +37,7 @@ export function BrowserPreview() {
         <DataControls />
       </aside>
       <DeviceFrame>
-        <Suspense>
-          <PreviewApp />
-        </Suspense>
+        <App services={previewServices} />
       </DeviceFrame>
       <aside aria-label="Workout controls">
         <SetControls />

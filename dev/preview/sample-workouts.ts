@@ -15,9 +15,9 @@ const SET_DURATION_MS = 30_000;
 const TYPICAL_SETS: Partial<WorkoutSet>[] = [
   { exerciseId: 'lat-pulldown', weight: 55, reps: 10 },
   { exerciseId: 'lat-pulldown', weight: 55, reps: 9, edited: true },
-  { exerciseId: 'bench-press', weight: 60, reps: 8 },
-  { exerciseId: 'bench-press', weight: 67.5, reps: 8 },
-  { exerciseId: 'bench-press', weight: 72.5, reps: 8 },
+  { exerciseId: 'bench-press', weight: 60, reps: 8, restSeconds: 150 },
+  { exerciseId: 'bench-press', weight: 67.5, reps: 8, restSeconds: 150 },
+  { exerciseId: 'bench-press', weight: 72.5, reps: 8, restSeconds: 150 },
 ];
 
 const LONGEST_SET = {
