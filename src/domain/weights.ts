@@ -43,7 +43,8 @@ export type WeightParseResult =
 export function parseWeight(text: string): WeightParseResult {
   const decimalText = text.trim().replace(',', '.');
   if (decimalText === '') return { isValid: true, weight: null };
-  if (!/^(\d+\.?\d*|\.\d+)$/.test(decimalText)) return { isValid: false, reason: 'not-a-number' };
+  // At most two decimals, so that a thousands separator, as in "1,000", is not read as a decimal comma.
+  if (!/^(\d+\.?|\d*\.\d{1,2})$/.test(decimalText)) return { isValid: false, reason: 'not-a-number' };
 
   const weight = Number(decimalText);
   if (weight > MAX_WEIGHT) return { isValid: false, reason: 'too-heavy' };

@@ -99,8 +99,8 @@ function adjustRest(workout: Workout, deltaMs: number, nowMs: number): Workout {
   return { ...workout, restEndsAt: formatTimestamp(nowMs + Math.max(0, remainingMs + deltaMs)) };
 }
 
-function removeRest(workout: Workout): Workout {
-  return workout.restEndsAt === null ? workout : { ...workout, ...NO_REST };
+function skipRest(workout: Workout, nowMs: number): Workout {
+  return adjustRest(workout, -getRemainingRestMs(workout, nowMs), nowMs);
 }
 
 /** Only ended sets can be edited, and a running set stays the last one. */
@@ -116,7 +116,7 @@ function canApplyEdit(workout: Workout, edit: WorkoutEdit): boolean {
 function editWorkout(workout: Workout, edit: WorkoutEdit): Workout {
   if (!canApplyEdit(workout, edit)) return workout;
   const editedWorkout = applyWorkoutEdit(workout, edit);
-  return editedWorkout.sets.length === 0 ? removeRest(editedWorkout) : editedWorkout;
+  return editedWorkout.sets.length === 0 ? { ...editedWorkout, ...NO_REST } : editedWorkout;
 }
 
 function updateRunningSet(workout: Workout, event: SetEvent, nowMs: number): Workout {
@@ -132,8 +132,8 @@ export function applyWorkoutEvent(workout: Workout, event: WorkoutEvent, nowMs: 
     .with({ type: 'startSet' }, (startEvent) => startSet(workout, startEvent, nowMs))
     .with({ type: 'endSet' }, ({ repCount }) => endSet(workout, repCount, nowMs))
     .with({ type: 'adjustRest' }, ({ deltaSeconds }) => adjustRest(workout, deltaSeconds * 1000, nowMs))
-    .with({ type: 'skipRest' }, () => adjustRest(workout, -Infinity, nowMs))
-    .with({ type: 'finish' }, ({ repCount }) => removeRest(endSet(workout, repCount, nowMs)))
+    .with({ type: 'skipRest' }, () => skipRest(workout, nowMs))
+    .with({ type: 'finish' }, ({ repCount }) => skipRest(endSet(workout, repCount, nowMs), nowMs))
     .with({ type: 'edit' }, ({ edit }) => editWorkout(workout, edit))
     .otherwise((setEvent) => updateRunningSet(workout, setEvent, nowMs));
 }
@@ -149,5 +149,5 @@ export function recoverWorkout(workout: Workout, nowMs: number): Workout {
 
 /** `workout` must be finished: see the `finish` event. */
 export function createSavedWorkout(workout: Workout, nowMs: number): Workout {
-  return { ...workout, status: 'saved', endedAt: getEndTimestamp(workout, nowMs) };
+  return { ...workout, ...NO_REST, status: 'saved', endedAt: getEndTimestamp(workout, nowMs) };
 }

@@ -30,7 +30,7 @@ export interface WorkoutController {
   store: Pick<StoreApi<WorkoutState>, 'getState' | 'getInitialState' | 'subscribe'>;
 
   startWorkout(): Promise<boolean>;
-  /** Starts a set with the exercise's preference, and a workout if none is active. Cancels the rest and its alert. */
+  /** Starts a set with the exercise's preference, and a workout if none is active. Cancels the rest. */
   startSet(exerciseId: ExerciseId): Promise<boolean>;
   correctReps(delta: 1 | -1): Promise<boolean>;
   /** One touch on the rep area. In tap mode two of them count a rep. */
@@ -41,7 +41,7 @@ export interface WorkoutController {
   /** Applies only to a running rest. Shortening it to zero gives the alert at once. */
   adjustRest(deltaSeconds: number): Promise<boolean>;
   skipRest(): Promise<boolean>;
-  /** Ends any running set and rest, without an alert. The workout stays active until Save or Discard. */
+  /** Ends any running set and skips the rest. The workout stays active until Save or Discard. */
   finishWorkout(): Promise<boolean>;
   /** Clears the active workout only after history has committed it. */
   saveWorkout(): Promise<SaveResult>;

@@ -18,7 +18,7 @@ export interface WorkoutDispatcher {
 }
 
 export function createWorkoutDispatcher(
-  { services: { clock }, store, persistence }: ControllerContext,
+  { services: { clock }, store, persistence, setUndo }: ControllerContext,
   restAlerts: RestAlerts,
 ): WorkoutDispatcher {
   const lockedWorkoutIds = new Set<string>();
@@ -30,9 +30,12 @@ export function createWorkoutDispatcher(
 
   function checkClock(): void {
     const workout = getUnlockedWorkout();
-    const activeWorkout = workout && alignWithClock(workout, clock.getNowMs(), !restAlerts.isAlertPending());
+    if (!workout) return;
+    const activeWorkout = alignWithClock(workout, clock.getNowMs(), !restAlerts.isAlertPending());
     if (activeWorkout === workout) return;
     store.setState({ activeWorkout });
+    // The deleted set's times no longer fit those of the workout.
+    setUndo.clearUndo(workout.id);
     void persistence.writeState('automatic');
   }
 
@@ -40,12 +43,14 @@ export function createWorkoutDispatcher(
     checkClock();
     const workout = getUnlockedWorkout();
     if (!workout) return false;
+    // Also for a rest that is already over, whose notification is still showing.
+    const isRestDismissed = event.type === 'skipRest' || event.type === 'finish';
+    if (isRestDismissed) restAlerts.cancelAlert();
+
     const activeWorkout = applyWorkoutEvent(workout, event, clock.getNowMs());
     if (activeWorkout === workout) return false;
-
     store.setState({ activeWorkout });
-    if (event.type === 'skipRest') restAlerts.cancelAlert();
-    else if (activeWorkout.restEndsAt !== workout.restEndsAt) restAlerts.updateAlert();
+    if (!isRestDismissed && activeWorkout.restEndsAt !== workout.restEndsAt) restAlerts.updateAlert();
     return persistence.writeState(cause);
   }
 
