@@ -15,7 +15,8 @@ export interface RestAlerts {
   dispose(): void;
 }
 
-export function createRestAlerts({ services, store }: ControllerContext, onRestEnd: () => void): RestAlerts {
+/** `checkClock` corrects the rest in the store if the system clock was set back. */
+export function createRestAlerts({ services, store }: ControllerContext, checkClock: () => void): RestAlerts {
   const { clock, restAlert } = services;
   let cancelRestTimeout: (() => void) | null = null;
   let lastScheduleResult: 'scheduled' | 'failed' | null = null;
@@ -45,7 +46,7 @@ export function createRestAlerts({ services, store }: ControllerContext, onRestE
 
   function cancelAlert(): void {
     clearRestTimeout();
-    void restAlert.cancel();
+    restAlert.cancel().catch(console.warn);
   }
 
   function updateAlert(): void {
@@ -55,7 +56,7 @@ export function createRestAlerts({ services, store }: ControllerContext, onRestE
     clearRestTimeout();
     cancelRestTimeout = clock.setTimeout(() => {
       cancelRestTimeout = null;
-      onRestEnd();
+      checkClock();
     }, endsAtMs - clock.getNowMs());
     void scheduleAlert(endsAtMs);
   }
@@ -65,6 +66,7 @@ export function createRestAlerts({ services, store }: ControllerContext, onRestE
   }
 
   function rescheduleAlert(): void {
+    checkClock();
     const remainingMs = getRemainingRestMs(store.getState().activeWorkout, clock.getNowMs());
     if (isAlertPending() && remainingMs > 0) updateAlert();
   }

@@ -22,7 +22,6 @@ export function monitorSensor(
   const startedAtMs = clock.getNowMs();
   let lastSampleTimeMs = 0;
   let lastReceivedAtMs: number | null = null;
-  let silenceMs = 0;
   let isAvailable = true;
   let isStopped = false;
   let unsubscribeSensor: Unsubscribe | undefined;
@@ -34,11 +33,13 @@ export function monitorSensor(
     listeners.onAvailabilityChange(value);
   }
 
-  function scheduleSilenceCheck(): () => void {
+  function scheduleSilenceCheck(previousSilenceMs = 0): () => void {
+    const previousSampleTimeMs = lastSampleTimeMs;
     return clock.setTimeout(() => {
-      silenceMs += SILENCE_CHECK_INTERVAL_MS;
+      const isSilent = lastSampleTimeMs === previousSampleTimeMs;
+      const silenceMs = isSilent ? previousSilenceMs + SILENCE_CHECK_INTERVAL_MS : 0;
       if (silenceMs < SAMPLE_TIMEOUT_MS) {
-        cancelSilenceCheck = scheduleSilenceCheck();
+        cancelSilenceCheck = scheduleSilenceCheck(silenceMs);
         return;
       }
       if (lastReceivedAtMs !== null) listeners.onSampleGap();
@@ -48,7 +49,6 @@ export function monitorSensor(
 
   function restartSilenceCheck(): void {
     cancelSilenceCheck();
-    silenceMs = 0;
     cancelSilenceCheck = scheduleSilenceCheck();
   }
 
@@ -58,7 +58,6 @@ export function monitorSensor(
       setAvailable(true);
     }
     if (sample.t - lastSampleTimeMs > SAMPLE_TIMEOUT_MS) listeners.onSampleGap();
-    silenceMs = 0;
     lastSampleTimeMs = sample.t;
     lastReceivedAtMs = clock.getNowMs();
     listeners.onSample(sample);

@@ -36,6 +36,11 @@ export async function createWorkoutFixture(serviceOverrides: Partial<Services> =
       return page.workouts;
     },
 
+    readDatabaseFiles: () => ({
+      currentState: app.databases.readFile('current-state').toString('base64'),
+      history: app.databases.readFile('history').toString('base64'),
+    }),
+
     async tapReps(repCount: number) {
       for (let index = 0; index < repCount; index++) {
         app.clock.advance(TAP_INTERVAL_MS);
@@ -81,3 +86,10 @@ export async function createWorkoutFixture(serviceOverrides: Partial<Services> =
 }
 
 export type WorkoutFixture = Awaited<ReturnType<typeof createWorkoutFixture>>;
+
+/** At the start of a 90 s rest, after one set of three reps of Leg Press. */
+export async function createRestFixture() {
+  const app = await createWorkoutFixture();
+  await app.logSet();
+  return app;
+}
