@@ -52,6 +52,8 @@ const config: ExpoConfig = {
   plugins: [
     ...(isWatch ? ['./plugins/with-wear-os.ts'] : []),
     './plugins/with-debug-internet.ts',
+    './plugins/with-latest-intent.ts',
+    './plugins/with-left-to-right-layout.ts',
     './plugins/with-no-backup.ts',
     './plugins/with-no-push-entitlement.ts',
     // The complication library needs API level 26. Wear OS 3 is API level 30.

@@ -80,6 +80,17 @@ for (const [variant, project] of Object.entries({ phone, watch })) {
       assert(Scheme.hasScheme('watchworkout', manifest));
       assert.equal(Manifest.getMainActivityOrThrow(manifest).$['android:launchMode'], 'singleTask');
     });
+
+    it('keeps a link that arrives before JavaScript runs', () => {
+      const packageName = /namespace '(.+)'/.exec(project.readText('app/build.gradle'))?.[1] ?? '';
+      const activityPath = `app/src/main/java/${packageName.replaceAll('.', '/')}/MainActivity.kt`;
+      assert.match(project.readText(activityPath), /onNewIntent\(intent: Intent\) \{\s+setIntent\(intent\)/);
+    });
+
+    it('is not mirrored under a right-to-left system language', async () => {
+      const { $ } = await readApplication(project);
+      assert.equal($['android:supportsRtl'], 'false');
+    });
   });
 }
 
@@ -170,4 +181,7 @@ describe('Android autolinking', () => {
     assert(!findModule('expo-notifications')));
 
   it('excludes expo-audio, which adds a permission', () => assert(!findModule('expo-audio')));
+
+  it("excludes expo-application, which adds Google Play's install referrer and its permission", () =>
+    assert(!findModule('expo-application')));
 });
