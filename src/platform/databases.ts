@@ -7,7 +7,9 @@ import type { Databases } from '../services/databases';
 const DATABASE_FILE_EXTENSIONS = ['.db', '.db-journal', '.db-wal', '.db-shm'];
 
 export const deviceDatabases: Databases = {
-  open: (name) => openDatabaseAsync(`${name}.db`),
+  // A recreated Android activity opens the file again. With expo-sqlite's shared connection, garbage
+  // collection of the earlier JavaScript object would release the native handle that is still in use.
+  open: (name) => openDatabaseAsync(`${name}.db`, { useNewConnection: true }),
 
   async archive(name) {
     const archiveName = `${name}-archived-${Date.now()}`;

@@ -6,6 +6,9 @@ import type { MotionSensor } from '../services/motion-sensor';
 import { isWatch } from './form-factor';
 
 const SAMPLE_INTERVAL_MS = 20;
+// On Android, expo-sensors drops each event that is not more than the interval after the previous one.
+// At 20 ms that would reduce a 50 Hz sensor to 25 Hz, and a 100 Hz sensor to 33 Hz.
+const ANDROID_SAMPLE_INTERVAL_MS = 17;
 
 function createSample({ x, y, z }: AccelerometerMeasurement, t: number): MotionSample {
   // Samples use Android's sign: z is +1 g with the screen facing up. iOS reports -1 g.
@@ -22,7 +25,9 @@ export const deviceMotionSensor: MotionSensor = {
     const subscribedAtMs = performance.now();
     let sensorOriginMs: number | undefined;
 
-    Accelerometer.setUpdateInterval(SAMPLE_INTERVAL_MS);
+    Accelerometer.setUpdateInterval(
+      Platform.OS === 'android' ? ANDROID_SAMPLE_INTERVAL_MS : SAMPLE_INTERVAL_MS,
+    );
     const subscription = Accelerometer.addListener((measurement) => {
       // `timestamp` is seconds since boot. The first sample aligns that clock with the subscription.
       const timestampMs = measurement.timestamp * 1000;

@@ -4,6 +4,7 @@ import type { Clock } from '../services/clock';
 import type { RestAlert, RestAlertRequest } from '../services/rest-alert';
 import type { AppStatus } from '../services/services';
 import type { Subscribable } from '../services/subscription';
+import { createTaskQueue } from '../storage/task-queue';
 
 /** How one operating system delivers the alert. */
 export interface AlertDriver {
@@ -25,12 +26,7 @@ const REPLACEMENT_MARGIN_MS = 250;
 export function createRestAlert(driver: AlertDriver, clock: Clock): RestAlert {
   let startedRequest: RestAlertRequest | null = null;
   let wasGranted = true;
-  let lastOperation = Promise.resolve();
-
-  function enqueueOperation(operation: () => Promise<void>): Promise<void> {
-    lastOperation = lastOperation.then(operation, operation);
-    return lastOperation;
-  }
+  const enqueueTask = createTaskQueue();
 
   function isUpcoming(request: RestAlertRequest | null): boolean {
     return request !== null && request.endsAtMs - clock.getNowMs() > REPLACEMENT_MARGIN_MS;
@@ -48,10 +44,10 @@ export function createRestAlert(driver: AlertDriver, clock: Clock): RestAlert {
   }
 
   return {
-    schedule: (request) => enqueueOperation(() => startAlert(request)),
+    schedule: (request) => enqueueTask(() => startAlert(request)),
 
     cancel: () =>
-      enqueueOperation(() => {
+      enqueueTask(() => {
         startedRequest = null;
         return driver.stopAlert();
       }),
@@ -65,7 +61,7 @@ export function createRestAlert(driver: AlertDriver, clock: Clock): RestAlert {
       const isNewlyGranted = isGranted && !wasGranted;
       wasGranted = isGranted;
       // The system dropped the notification that was posted without permission.
-      if (isNewlyGranted) await enqueueOperation(restartAlert);
+      if (isNewlyGranted) await enqueueTask(restartAlert);
       return isGranted;
     },
 

@@ -28,7 +28,13 @@ function listFileNames() {
 it('opens a database in a file of the same name', async () => {
   await deviceDatabases.open('history');
 
-  expect(openDatabaseAsync).toHaveBeenCalledWith('history.db');
+  expect(openDatabaseAsync).toHaveBeenCalledWith('history.db', expect.anything());
+});
+
+it('does not share a connection with an earlier launch', async () => {
+  await deviceDatabases.open('history');
+
+  expect(openDatabaseAsync).toHaveBeenCalledWith(expect.anything(), { useNewConnection: true });
 });
 
 it('archives only the named database', async () => {

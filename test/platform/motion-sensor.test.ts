@@ -16,10 +16,20 @@ function subscribeToSensor() {
   return { samples, remove, unsubscribe, emitMeasurement: accelerometer.addListener.mock.lastCall![0] };
 }
 
-it('requests 50 Hz', () => {
+it('requests 50 Hz on iOS', () => {
+  simulateDevice('iphone');
+
   subscribeToSensor();
 
-  expect(accelerometer.setUpdateInterval).toHaveBeenCalledWith(20);
+  expect(accelerometer.setUpdateInterval).toHaveBeenLastCalledWith(20);
+});
+
+it("sets Android's throttle below the 20 ms spacing of a 50 Hz sensor", () => {
+  simulateDevice('watch');
+
+  subscribeToSensor();
+
+  expect(accelerometer.setUpdateInterval).toHaveBeenLastCalledWith(17);
 });
 
 it.each([
