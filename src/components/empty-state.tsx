@@ -14,19 +14,19 @@ export interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, iconColor = 'inactive', title, message }: EmptyStateProps) {
-  const { isWatch } = useTheme();
+  const { isWatch, width } = useTheme();
   return (
     <WatchItem>
-      <View style={[layout.center, isWatch ? styles.watch : styles.phone]}>
+      <View style={[layout.center, isWatch ? [styles.watch, { maxWidth: width * 0.8 }] : styles.phone]}>
         <View style={!isWatch && [layout.center, styles.phoneIcon]}>
           <Icon name={icon} color={iconColor} size={isWatch ? 28 : 40} />
         </View>
         {title !== undefined && (
-          <Text role="heading" variant="heading" isCentered>
+          <Text role="heading" variant="heading" fitWidth={isWatch ? width * 0.78 : undefined} isCentered>
             {title}
           </Text>
         )}
-        <Text color="secondary" isCentered>
+        <Text variant={isWatch && title !== undefined ? 'caption' : 'body'} color="secondary" isCentered>
           {message}
         </Text>
       </View>
@@ -37,5 +37,5 @@ export function EmptyState({ icon, iconColor = 'inactive', title, message }: Emp
 const styles = StyleSheet.create({
   phone: { flexGrow: 1, gap: 8, paddingHorizontal: 20, paddingTop: 16, paddingBottom: 48 },
   phoneIcon: { width: 96, height: 96, marginBottom: 12, borderRadius: 48, backgroundColor: colors.card },
-  watch: { gap: 4, paddingHorizontal: 8, paddingVertical: 6 },
+  watch: { alignSelf: 'center', gap: 4, paddingVertical: 6 },
 });

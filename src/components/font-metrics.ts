@@ -2,6 +2,8 @@ import { MIN_FONT_SIZE } from './theme';
 
 /** Barlow's ascent plus descent. iOS clips glyphs in a shorter line. */
 export const LINE_HEIGHT_EM = 1.2;
+/** A line has this much more space above its digits than below them. */
+export const DIGIT_CENTERING_EM = 0.1;
 
 const CHARACTER_WIDTH_EM = 0.54;
 const NARROW_CHARACTER_WIDTH_EM = 0.27;

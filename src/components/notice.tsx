@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
+import { AlertText } from './alert-text';
 import { type Action, Button } from './button';
 import { Icon, type IconName } from './icon';
 import { layout } from './layout';
-import { Text } from './text';
 import { CARD_PADDING, CARD_RADIUS, colors, useTheme } from './theme';
 import { WatchItem } from './watch/watch-item';
 
@@ -24,16 +24,9 @@ export function Notice({ icon, message, action, isWarning = true }: NoticeProps)
       <View style={[isWatch ? styles.watchNotice : styles.phoneNotice, { backgroundColor }]}>
         <View style={isWatch ? styles.watchMessage : [layout.row, styles.phoneMessage]}>
           <Icon name={icon} color={color} />
-          <Text
-            role="alert"
-            aria-live="polite"
-            variant="tag"
-            color={color}
-            isCentered={isWatch}
-            style={layout.shrink}
-          >
+          <AlertText variant="tag" color={color} isCentered={isWatch} style={layout.shrink}>
             {message}
-          </Text>
+          </AlertText>
         </View>
         {action && (
           <Button {...action} tone={isWarning ? 'plain' : 'link'} style={isWatch && styles.watchAction} />

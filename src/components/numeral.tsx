@@ -1,12 +1,12 @@
 import { Text as NativeText, StyleSheet, type TextStyle, View } from 'react-native';
 
-import { estimateTextWidth, fitFontSize, LINE_HEIGHT_EM } from './font-metrics';
+import { DIGIT_CENTERING_EM, estimateTextWidth, fitFontSize, LINE_HEIGHT_EM } from './font-metrics';
 import { Text } from './text';
 import { type ColorName, colors, fonts, useTheme } from './theme';
 
 // Digits fill only 0.7 em of the line. Trimming the rest centres them and lets labels sit close.
-const TOP_TRIM_EM = 0.22;
 const BOTTOM_TRIM_EM = 0.12;
+const TOP_TRIM_EM = BOTTOM_TRIM_EM + DIGIT_CENTERING_EM;
 const UNIT_GAP = 4;
 
 export function getNumeralStyle(fontSize: number, color: ColorName): TextStyle {

@@ -15,7 +15,11 @@ export function TextField({ label, ...props }: TextInputProps & { label: string 
       allowFontScaling={false}
       placeholderTextColor={colors.secondary}
       selectionColor={colors.accentDim}
-      style={[styles.field, isWatch ? styles.watch : styles.phone, { fontSize: sizes.body * fontScale }]}
+      style={[
+        styles.field,
+        isWatch ? styles.watch : styles.phone,
+        { fontSize: (isWatch ? sizes.caption : sizes.body) * fontScale },
+      ]}
       {...props}
     />
   );

@@ -14,6 +14,7 @@ export function Touchable({ label, onPress, style, role = 'button', ...props }: 
     <Pressable
       role={role}
       aria-label={label}
+      needsOffscreenAlphaCompositing
       onPress={() => onPress()}
       style={({ pressed }) => [
         styles.target,

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import { Circle, Line, Polyline, Svg } from 'react-native-svg';
 
 import { estimateTextWidth, LINE_HEIGHT_EM } from '../font-metrics';
@@ -24,6 +24,10 @@ interface LineChartProps {
   width: number;
   height: number;
   formatValue: (value: number) => string;
+  /** Marked with a vertical line. */
+  selectedPoint?: ChartPoint;
+  /** Called with the point nearest to a touch, as it moves along the chart. */
+  onSelectPoint?: (point: ChartPoint) => void;
 }
 
 /** Maps `from`–`to` linearly onto `start`–`end`. An empty domain maps to the middle. */
@@ -32,7 +36,15 @@ function createScale(from: number, to: number, start: number, end: number) {
 }
 
 /** Values over real time, with the highest one marked in the record colour. */
-export function LineChart({ label, points, width, height, formatValue }: LineChartProps) {
+export function LineChart({
+  label,
+  points,
+  width,
+  height,
+  formatValue,
+  selectedPoint,
+  onSelectPoint,
+}: LineChartProps) {
   const { sizes, fontScale, isWatch } = useTheme();
   const fontSize = sizes.caption * fontScale;
   const labelHeight = fontSize * LINE_HEIGHT_EM;
@@ -53,22 +65,42 @@ export function LineChart({ label, points, width, height, formatValue }: LineCha
     Math.max(1, Math.floor(plotWidth / (timeLabelWidth * 1.3))),
   );
 
+  const [plotTop, plotBottom] = [labelHeight / 2, height - 1.7 * labelHeight];
   const getX = createScale(firstMs, lastMs, PLOT_INSET, plotWidth - PLOT_INSET);
-  const getY = createScale(
-    Math.min(...valueTicks),
-    Math.max(...valueTicks),
-    height - 1.7 * labelHeight,
-    labelHeight / 2,
-  );
+  const getY = createScale(Math.min(...valueTicks), Math.max(...valueTicks), plotBottom, plotTop);
   const hasMarkers = plotWidth / points.length >= MIN_MARKER_SPACING;
   const strokeWidth = isWatch || !hasMarkers ? 1.75 : 2.5;
 
+  function selectNearestPoint({ nativeEvent }: GestureResponderEvent) {
+    const getDistance = (point: ChartPoint) => Math.abs(getX(point.timeMs) - nativeEvent.locationX);
+    onSelectPoint?.(
+      points.reduce((nearest, point) => (getDistance(point) < getDistance(nearest) ? point : nearest)),
+    );
+  }
+
   return (
-    <View accessible role="img" aria-label={label} style={{ width, height }}>
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      style={[styles.chart, { width, height }]}
+      onStartShouldSetResponder={() => onSelectPoint !== undefined}
+      onResponderGrant={selectNearestPoint}
+      onResponderMove={selectNearestPoint}
+    >
       <Svg width={width} height={height}>
         {valueTicks.map((tick) => (
           <Line key={tick} x1={0} x2={plotWidth} y1={getY(tick)} y2={getY(tick)} stroke={colors.control} />
         ))}
+        {selectedPoint && (
+          <Line
+            x1={getX(selectedPoint.timeMs)}
+            x2={getX(selectedPoint.timeMs)}
+            y1={plotTop}
+            y2={plotBottom}
+            stroke={colors.secondary}
+          />
+        )}
         <Polyline
           points={points.map((point) => `${getX(point.timeMs)},${getY(point.value)}`).join(' ')}
           fill="none"
@@ -111,6 +143,8 @@ export function LineChart({ label, points, width, height, formatValue }: LineCha
 }
 
 const styles = StyleSheet.create({
+  // Makes `locationX` relative to the chart, not to a label under the finger.
+  chart: { pointerEvents: 'box-only' },
   valueLabel: { position: 'absolute', right: 0 },
   timeLabel: { position: 'absolute', bottom: 0 },
 });

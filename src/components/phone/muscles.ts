@@ -30,6 +30,7 @@ const OUTER_PARTS: Muscle[] = ['ankles', 'calves', 'feet', 'hair', 'hands', 'hea
 export const BODY_PARTS = [...TORSO_PARTS, ...THIGH_PARTS, ...OUTER_PARTS];
 
 const FRONT_TORSO: BodyCrop = { side: 'front', centerY: 116, size: 108, visibleParts: TORSO_PARTS };
+const FRONT_ARMS: BodyCrop = { side: 'front', centerY: 128, size: 140, visibleParts: TORSO_PARTS };
 const BACK_TORSO: BodyCrop = { side: 'back', centerY: 122, size: 112, visibleParts: TORSO_PARTS };
 const FRONT_THIGHS: BodyCrop = { side: 'front', centerY: 228, size: 112, visibleParts: THIGH_PARTS };
 const BACK_THIGHS: BodyCrop = { side: 'back', centerY: 226, size: 128, visibleParts: THIGH_PARTS };
@@ -54,7 +55,7 @@ export const EXERCISE_MUSCLES: Record<ExerciseId, MuscleUse> = {
   'overhead-press': { crop: FRONT_TORSO, primary: ['deltoids'], secondary: ['triceps', 'trapezius'] },
   'lateral-raise': { crop: FRONT_TORSO, primary: ['deltoids'], secondary: [] },
   'front-raise': { crop: FRONT_TORSO, primary: ['deltoids'], secondary: ['chest'] },
-  'bicep-curl': { crop: FRONT_TORSO, primary: ['biceps'], secondary: ['forearm'] },
+  'bicep-curl': { crop: FRONT_ARMS, primary: ['biceps'], secondary: ['forearm'] },
   deadlift: { crop: BACK_THIGHS, primary: ['gluteal', 'hamstring'], secondary: ['lower-back', 'trapezius'] },
   squat: { crop: FRONT_THIGHS, primary: ['quadriceps', 'gluteal'], secondary: ['adductors'] },
   'leg-press': { crop: FRONT_THIGHS, primary: ['quadriceps'], secondary: ['gluteal', 'adductors'] },

@@ -1,12 +1,14 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { estimateTextWidth, fitFontSize } from '../font-metrics';
+import { DIGIT_CENTERING_EM, estimateTextWidth, fitFontSize, LINE_HEIGHT_EM } from '../font-metrics';
 import { getNumeralStyle, useUnitWidth } from '../numeral';
 import { Text } from '../text';
 import { colors, TARGET_SIZE } from '../theme';
 
 const CARET_WIDTH = 4;
+/** Android selects the text at the first layout after focus. Resizing on focus makes that happen before typing. */
+const FOCUS_GROWTH = 6;
 const MAX_LENGTH = 6;
 
 interface NumberInputProps {
@@ -35,8 +37,15 @@ export function NumberInput({
 }: NumberInputProps) {
   const [isFocused, setIsFocused] = useState(false);
   const visibleText = text || placeholder;
-  const fontSize = fitFontSize(visibleText, size, maxWidth - useUnitWidth(unit) - CARET_WIDTH);
-  const width = Math.max(TARGET_SIZE, estimateTextWidth(visibleText, fontSize) + CARET_WIDTH);
+  const fontSize = fitFontSize(visibleText, size, maxWidth - useUnitWidth(unit) - CARET_WIDTH - FOCUS_GROWTH);
+  const textWidth = Math.max(TARGET_SIZE, estimateTextWidth(visibleText, fontSize) + CARET_WIDTH);
+  // Padding, unlike a minimum height, moves the baseline that the unit aligns with.
+  const padding = Math.max(0, Math.ceil((TARGET_SIZE - fontSize * LINE_HEIGHT_EM) / 2));
+  const boxStyle = {
+    width: textWidth + (isFocused ? FOCUS_GROWTH : 0),
+    paddingTop: padding,
+    paddingBottom: padding + fontSize * DIGIT_CENTERING_EM,
+  };
   return (
     <View style={styles.field}>
       <TextInput
@@ -61,7 +70,7 @@ export function NumberInput({
           getNumeralStyle(fontSize, isInvalid ? 'destructive' : 'text'),
           styles.input,
           isFocused && styles.focused,
-          { width },
+          boxStyle,
         ]}
       />
       {text !== '' && <Text variant="caption">{unit}</Text>}
@@ -72,8 +81,7 @@ export function NumberInput({
 const styles = StyleSheet.create({
   field: { flexDirection: 'row', alignItems: 'baseline', gap: 2 },
   input: {
-    minHeight: TARGET_SIZE,
-    padding: 0,
+    paddingHorizontal: 0,
     borderRadius: 10,
     textAlign: 'center',
     outlineWidth: 0,

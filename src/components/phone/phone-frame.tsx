@@ -8,6 +8,13 @@ import { ScreenNoticesContext } from '../screen-notices';
 import { colors, PHONE_MARGIN, TARGET_SIZE, useTheme } from '../theme';
 import { Touchable } from '../touchable';
 
+const BAR_SIDE_WIDTH = 92;
+const BAR_PADDING = 4;
+
+export function useBarTitleWidth(): number {
+  return useTheme().width - 2 * (BAR_PADDING + BAR_SIDE_WIDTH);
+}
+
 export interface PhoneFrameProps {
   /** The navigation bar is shown only with this. */
   onBack?: () => void;
@@ -46,7 +53,7 @@ export function PhoneFrame({
             </View>
             <View style={layout.shrink}>{status}</View>
             <View style={[styles.barSide, styles.barEnd]}>
-              {barAction && <Button tone="link" {...barAction} />}
+              {barAction && <Button tone="link" labelWidth={BAR_SIDE_WIDTH - 36} {...barAction} />}
             </View>
           </View>
         )}
@@ -64,8 +71,8 @@ export function PhoneFrame({
 
 const styles = StyleSheet.create({
   frame: { flex: 1, backgroundColor: colors.background },
-  bar: { flexDirection: 'row', alignItems: 'center', minHeight: TARGET_SIZE, paddingHorizontal: 4 },
-  barSide: { flexGrow: 1, flexBasis: 96, flexDirection: 'row' },
+  bar: { flexDirection: 'row', alignItems: 'center', minHeight: TARGET_SIZE, paddingHorizontal: BAR_PADDING },
+  barSide: { flexGrow: 1, flexBasis: BAR_SIDE_WIDTH, flexDirection: 'row' },
   barEnd: { justifyContent: 'flex-end' },
   footer: { gap: 10, paddingHorizontal: PHONE_MARGIN, paddingVertical: 10 },
 });

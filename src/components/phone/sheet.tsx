@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
+import { AlertText } from '../alert-text';
 import { useBackInterception } from '../hooks/use-back-interception';
 import { layout } from '../layout';
 import { Text } from '../text';
@@ -22,6 +23,7 @@ export function Sheet({ title, message, onClose, children }: SheetProps) {
     <View
       role="dialog"
       aria-modal
+      accessibilityViewIsModal
       aria-label={title}
       style={[layout.overlay, styles.scrim, { paddingTop: insets.top }]}
     >
@@ -34,9 +36,9 @@ export function Sheet({ title, message, onClose, children }: SheetProps) {
         <Text role="heading" variant="heading">
           {title}
         </Text>
-        <Text aria-live="polite" color="secondary" style={styles.message}>
+        <AlertText color="secondary" style={styles.message}>
           {message}
-        </Text>
+        </AlertText>
         {children}
       </ScrollView>
     </View>

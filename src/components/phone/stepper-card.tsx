@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AlertText } from '../alert-text';
 import { layout } from '../layout';
 import { Stepper, type StepperControl } from '../stepper';
 import { Text } from '../text';
@@ -46,9 +47,9 @@ export function StepperCard({
         </View>
       </View>
       {errorMessage !== undefined && (
-        <Text role="alert" aria-live="polite" variant="tag" color="destructive" isCentered>
+        <AlertText variant="tag" color="destructive" isCentered>
           {errorMessage}
-        </Text>
+        </AlertText>
       )}
     </Card>
   );

@@ -21,7 +21,7 @@ export function WatchPage({ mainAction, children, ...headerProps }: WatchPagePro
     <View style={{ width, height, alignSelf: 'center' }}>
       <WatchHeader {...headerProps} />
       <View style={[layout.fill, layout.center, { paddingHorizontal: WATCH_PAGE_MARGIN }]}>{children}</View>
-      {mainAction && <EdgeButton {...mainAction} />}
+      {mainAction ? <EdgeButton {...mainAction} /> : <View style={{ height: height / 6 }} />}
     </View>
   );
 }

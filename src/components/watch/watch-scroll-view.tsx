@@ -2,11 +2,15 @@ import { type Ref, useImperativeHandle, useLayoutEffect, useMemo, useRef, useSta
 import { type ScrollView, type ScrollViewProps, View } from 'react-native';
 import Animated, { clamp, useAnimatedRef, useScrollOffset } from 'react-native-reanimated';
 
+import { useServices } from '../../services/services-context';
 import { useCrown } from '../hooks/use-crown';
 import { layout } from '../layout';
 import { useTheme } from '../theme';
 import { ScrollContext } from './scroll-context';
 import { ScrollIndicator } from './scroll-indicator';
+
+/** `offset` lags `scrollTo` by a few frames, so crown events closer than this add to the previous target. */
+const TURN_PAUSE_MS = 200;
 
 interface WatchScrollViewProps extends ScrollViewProps {
   ref?: Ref<ScrollView | null>;
@@ -22,21 +26,25 @@ export function WatchScrollView({
   hasEdgeRing = false,
   ...props
 }: WatchScrollViewProps) {
+  const { clock } = useServices();
   const { height } = useTheme();
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
   const offset = useScrollOffset(scrollViewRef);
   const [contentHeight, setContentHeight] = useState(0);
   const scrollState = useMemo(() => ({ offset, contentHeight }), [offset, contentHeight]);
-  // Several crown events can arrive before the next scroll event, so they add to this instead of `offset`.
-  const targetOffsetRef = useRef(initialOffset);
+  const lastTurnRef = useRef({ timeMs: 0, targetOffset: 0 });
 
   useImperativeHandle<ScrollView | null, ScrollView | null>(ref, () => scrollViewRef.current);
   useLayoutEffect(() => {
     scrollViewRef.current?.scrollTo({ y: initialOffset, animated: false });
   }, [scrollViewRef, initialOffset]);
   useCrown((deltaDp) => {
-    targetOffsetRef.current = clamp(targetOffsetRef.current + deltaDp, 0, contentHeight - height);
-    scrollViewRef.current?.scrollTo({ y: targetOffsetRef.current, animated: false });
+    const timeMs = clock.getNowMs();
+    const isSameTurn = timeMs - lastTurnRef.current.timeMs < TURN_PAUSE_MS;
+    const startOffset = isSameTurn ? lastTurnRef.current.targetOffset : offset.get();
+    const targetOffset = clamp(startOffset + deltaDp, 0, contentHeight - height);
+    lastTurnRef.current = { timeMs, targetOffset };
+    scrollViewRef.current?.scrollTo({ y: targetOffset, animated: false });
   });
 
   return (
@@ -47,10 +55,7 @@ export function WatchScrollView({
           ref={scrollViewRef}
           showsVerticalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
-          onScroll={(event) => {
-            targetOffsetRef.current = event.nativeEvent.contentOffset.y;
-            props.onScroll?.(event);
-          }}
+
           onContentSizeChange={(newWidth, newHeight) => {
             setContentHeight(newHeight);
             props.onContentSizeChange?.(newWidth, newHeight);

@@ -56,7 +56,7 @@ export function PhoneActiveSet(model: ActiveSetModel) {
         {isTapMode && <Touchable {...model.tapAction} style={[layout.overlay, styles.tapPad]} />}
         <RepCountRow
           size={Math.min(sizes.repCount, height / 4)}
-          maxWidth={width - 2 * (PHONE_MARGIN + REP_AREA_PADDING + CORRECTION_BUTTON_DIAMETER)}
+          maxWidth={width - 2 * (PHONE_MARGIN + 2 * REP_AREA_PADDING + CORRECTION_BUTTON_DIAMETER)}
           buttonDiameter={CORRECTION_BUTTON_DIAMETER}
         />
         <View style={[layout.ignoreTouches, styles.repCaptions]}>

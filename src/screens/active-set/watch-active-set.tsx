@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
+import { AlertText } from '../../components/alert-text';
+import { useAnnouncement } from '../../components/hooks/use-announcement';
 import { Icon } from '../../components/icon';
 import { layout } from '../../components/layout';
 import { Text } from '../../components/text';
@@ -32,14 +34,15 @@ export function WatchActiveSet(model: ActiveSetModel) {
   const unit = useDisplayUnit();
   const warning = useWarning(model);
   const { set, lastTimeSet } = model;
+  useAnnouncement(warning ?? null);
 
   if (model.isSensorUnavailable) {
     return (
       <WatchPage mainAction={model.switchToTapsAction}>
         <Icon name="auto" color="warning" size={30} />
-        <Text role="alert" variant="title" isCentered style={styles.sensorMessage}>
+        <AlertText variant="title" isCentered style={styles.sensorMessage}>
           {SENSOR_OFF_MESSAGE}
-        </Text>
+        </AlertText>
       </WatchPage>
     );
   }
@@ -55,7 +58,6 @@ export function WatchActiveSet(model: ActiveSetModel) {
       />
       <View style={[layout.ignoreTouches, styles.caption]}>
         <Text
-          aria-live="polite"
           variant={warning ? 'tag' : 'caption'}
           color={warning ? 'warning' : 'secondary'}
           fitWidth={width * 0.8}

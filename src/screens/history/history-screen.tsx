@@ -1,11 +1,9 @@
 import type { FlatListProps } from 'react-native';
 
-import { EmptyState } from '../../components/empty-state';
 import { PhoneListScreen } from '../../components/phone/phone-screen';
-import { Screen } from '../../components/screen';
-import { Spinner } from '../../components/spinner';
 import { useTheme } from '../../components/theme';
 import { WatchListScreen } from '../../components/watch/watch-screen';
+import { MessageScreen } from '../shared/message-screen';
 import { goBack } from '../shared/navigation';
 import { PhoneHistoryRow, WatchHistoryRow } from './history-row';
 import { type HistoryRowModel, useHistoryRows } from './use-history-rows';
@@ -17,9 +15,13 @@ export function HistoryScreen() {
 
   if (!rows?.length) {
     return (
-      <Screen title="History" onBack={goBack}>
-        {rows ? <EmptyState icon="calendar" message="No workouts yet — start one from Home" /> : <Spinner />}
-      </Screen>
+      <MessageScreen
+        screenTitle="History"
+        isLoading={!rows}
+        icon="calendar"
+        message="No workouts yet — start one from Home"
+        onBack={goBack}
+      />
     );
   }
 

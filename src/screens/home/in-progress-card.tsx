@@ -23,7 +23,7 @@ export function InProgressCard({ workout, today }: { workout: WorkoutInProgress;
             {isForgotten ? 'Unfinished workout' : 'Workout in progress'}
           </Text>
           <Text variant="caption">
-            {joinDetails(sets.length > 0 && getWorkoutName(sets), formatCount(sets.length, 'set'), start)}
+            {joinDetails(isForgotten && getWorkoutName(sets), formatCount(sets.length, 'set'), start)}
           </Text>
         </View>
         {useRestStatus()}

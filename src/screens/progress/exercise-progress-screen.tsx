@@ -1,9 +1,7 @@
-import { EmptyState } from '../../components/empty-state';
-import { Screen } from '../../components/screen';
-import { Spinner } from '../../components/spinner';
 import { useTheme } from '../../components/theme';
 import { type ExerciseId, getExercise } from '../../domain/exercises';
 import { NotFoundScreen } from '../root/not-found-screen';
+import { MessageScreen } from '../shared/message-screen';
 import { goBack, useExerciseParameter } from '../shared/navigation';
 import { PhoneExerciseProgress } from './phone-exercise-progress';
 import { useExerciseProgress } from './use-exercise-progress';
@@ -14,13 +12,14 @@ function ExerciseProgress({ exerciseId }: { exerciseId: ExerciseId }) {
   const model = useExerciseProgress(exerciseId);
   if (model) return isWatch ? <WatchExerciseProgress {...model} /> : <PhoneExerciseProgress {...model} />;
   return (
-    <Screen title={getExercise(exerciseId).name} onBack={goBack}>
-      {model === null ? (
-        <EmptyState icon="progress" message="Save a set of this exercise to start its chart" />
-      ) : (
-        <Spinner />
-      )}
-    </Screen>
+    <MessageScreen
+      screenTitle={getExercise(exerciseId).name}
+      isLoading={model === undefined}
+      icon="progress"
+      title="No chart yet"
+      message="It starts with your first saved set."
+      onBack={goBack}
+    />
   );
 }
 

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LineChart } from '../../components/charts/line-chart';
@@ -9,6 +10,7 @@ import { PhoneScreen } from '../../components/phone/phone-screen';
 import { SegmentedControl } from '../../components/phone/segmented-control';
 import { Text } from '../../components/text';
 import { useTheme } from '../../components/theme';
+import { getLocalTime } from '../../domain/local-time';
 import { ExerciseHeader } from '../shared/exercise-header';
 import { formatCount, formatDate, formatNumber } from '../shared/format';
 import { goBack } from '../shared/navigation';
@@ -24,7 +26,10 @@ export function PhoneExerciseProgress({
   ...model
 }: ExerciseProgressModel) {
   const { cardContentWidth } = useTheme();
-  const subtitle = `${formatCount(model.workoutCount, 'workout')} since ${formatDate(model.firstWorkoutTime, useToday(), 'D MMM')}`;
+  const today = useToday();
+  const [selectedTimeMs, setSelectedTimeMs] = useState<number>();
+  const selectedPoint = model.chart.points.find((point) => point.timeMs === selectedTimeMs);
+  const subtitle = `${formatCount(model.workoutCount, 'workout')} since ${formatDate(model.firstWorkoutTime, today, 'D MMM')}`;
   return (
     <PhoneScreen
       title={exercise.name}
@@ -42,10 +47,12 @@ export function PhoneExerciseProgress({
         )}
         <View style={layout.spreadRow}>
           <Quantity size={42} maxWidth={cardContentWidth * 0.55} unit={valueUnit}>
-            {formatNumber(model.latestValue)}
+            {formatNumber(selectedPoint?.value ?? model.latestValue)}
           </Quantity>
           <View style={styles.change}>
-            <Text variant="caption">Latest workout</Text>
+            <Text variant="caption">
+              {selectedPoint ? formatDate(getLocalTime(selectedPoint.timeMs, 0), today) : 'Latest workout'}
+            </Text>
             {change !== 0 && (
               <Text variant="tag" color={change > 0 ? 'accent' : 'secondary'}>
                 {change > 0 ? '+' : '−'}
@@ -54,7 +61,14 @@ export function PhoneExerciseProgress({
             )}
           </View>
         </View>
-        <LineChart {...model.chart} width={cardContentWidth} height={200} formatValue={formatNumber} />
+        <LineChart
+          {...model.chart}
+          width={cardContentWidth}
+          height={200}
+          formatValue={formatNumber}
+          selectedPoint={selectedPoint}
+          onSelectPoint={(point) => setSelectedTimeMs(point.timeMs)}
+        />
       </Card>
       <RowCard>
         <View style={[layout.row, styles.recordRow]}>

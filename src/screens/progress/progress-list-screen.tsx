@@ -1,17 +1,16 @@
 import { router } from 'expo-router';
 
-import { EmptyState } from '../../components/empty-state';
 import { ListRow } from '../../components/list-row';
 import { MuscleThumbnail } from '../../components/phone/muscle-picture';
 import { Screen } from '../../components/screen';
 import { Section } from '../../components/section';
-import { Spinner } from '../../components/spinner';
 import { useTheme } from '../../components/theme';
 import { BODY_AREAS, getExercise } from '../../domain/exercises';
 import { getBodyAreaName } from '../../domain/workout-queries';
 import type { TrainedExercise } from '../../storage/history-store';
 import { formatSet } from '../shared/format';
 import { useHistoryQuery } from '../shared/history-queries';
+import { MessageScreen } from '../shared/message-screen';
 import { goBack } from '../shared/navigation';
 import { useDisplayUnit } from '../shared/runtime';
 
@@ -32,17 +31,26 @@ function TrainedExerciseRow({ exerciseId, records }: TrainedExercise) {
 
 export function ProgressListScreen() {
   const exercises = useHistoryQuery(['trained-exercises'], (history) => history.listTrainedExercises());
+  if (!exercises?.length) {
+    return (
+      <MessageScreen
+        screenTitle="Progress"
+        isLoading={!exercises}
+        icon="progress"
+        title="No records yet"
+        message="Save a workout to set your first ones."
+        onBack={goBack}
+      />
+    );
+  }
+
   const sections = BODY_AREAS.map((bodyArea) => ({
     title: getBodyAreaName(bodyArea),
-    rows: exercises?.filter(({ exerciseId }) => getExercise(exerciseId).bodyArea === bodyArea) ?? [],
+    rows: exercises.filter(({ exerciseId }) => getExercise(exerciseId).bodyArea === bodyArea),
   })).filter((section) => section.rows.length > 0);
 
   return (
     <Screen title="Progress" onBack={goBack}>
-      {!exercises && <Spinner />}
-      {exercises?.length === 0 && (
-        <EmptyState icon="progress" message="Save a workout to see your records and charts" />
-      )}
       {sections.map(({ title, rows }) => (
         <Section key={title} title={title}>
           {rows.map((row) => (

@@ -3,10 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/button';
 import { layout } from '../../components/layout';
 import { Notice } from '../../components/notice';
+import { useBarTitleWidth } from '../../components/phone/phone-frame';
 import { PhoneScreen } from '../../components/phone/phone-screen';
 import { Text } from '../../components/text';
 import { getExercise } from '../../domain/exercises';
 import { RepsCard } from '../edit-set/reps-card';
+import { formatSet } from '../shared/format';
 import { goBack, openSetEditor } from '../shared/navigation';
 import { useController } from '../shared/runtime';
 import { useWeightField } from '../weight/use-weight-field';
@@ -18,6 +20,7 @@ import { ALERT_DENIED_MESSAGE, type RestModel } from './use-rest';
 
 export function PhoneRest(model: RestModel) {
   const { set, actions, isOver } = model;
+  const titleWidth = useBarTitleWidth();
   const controller = useController();
   const weightField = useWeightField(useNextWeightControl(set.exerciseId));
   const nextSetAction = { ...actions.nextSet, isDisabled: weightField.errorMessage !== undefined };
@@ -26,9 +29,14 @@ export function PhoneRest(model: RestModel) {
     <PhoneScreen
       onBack={goBack}
       status={
-        <Text variant="label" isCentered>
-          {getExercise(set.exerciseId).name}
-        </Text>
+        <View style={layout.center}>
+          <Text variant="label" fitWidth={titleWidth}>
+            {getExercise(set.exerciseId).name}
+          </Text>
+          <Text variant="caption" fitWidth={titleWidth}>
+            {formatSet(set, weightField.unit)}
+          </Text>
+        </View>
       }
       barAction={isOver ? undefined : { label: 'Finish', onPress: actions.finish.onPress }}
       mainAction={isOver ? nextSetAction : actions.skip}

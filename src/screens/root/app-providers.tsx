@@ -12,6 +12,9 @@ type LaunchState =
 
 export const LaunchContext = createContext<LaunchState>({ status: 'loading' });
 
+// Android can recreate the activity in a running process. The new app waits for the old one's last write.
+let previousShutdown: Promise<unknown> = Promise.resolve();
+
 function useLaunch(services: Services): LaunchState {
   const [state, setState] = useState<LaunchState>({ status: 'loading' });
   const [attemptIndex, setAttemptIndex] = useState(0);
@@ -22,7 +25,7 @@ function useLaunch(services: Services): LaunchState {
     async function closeRuntime() {
       const runtime = openRuntime;
       openRuntime = undefined;
-      await runtime?.close();
+      await runtime?.close().catch(console.warn);
     }
 
     function relaunch() {
@@ -37,11 +40,15 @@ function useLaunch(services: Services): LaunchState {
       setState({ status: 'failed', error, relaunch });
     }
 
-    const launch = launchApp(services, handleFailure).then((runtime) => {
-      openRuntime = runtime;
-      setState({ status: 'ready', runtime });
-    }, handleFailure);
-    return () => void launch.then(closeRuntime);
+    const launch = previousShutdown
+      .then(() => launchApp(services, handleFailure))
+      .then((runtime) => {
+        openRuntime = runtime;
+        setState({ status: 'ready', runtime });
+      }, handleFailure);
+    return () => {
+      previousShutdown = launch.then(closeRuntime);
+    };
   }, [services, attemptIndex]);
 
   return state;

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 
 import { Confirmation } from '../../components/confirmation';
+import { EmptyState } from '../../components/empty-state';
 import { ListRow } from '../../components/list-row';
+import { Screen } from '../../components/screen';
 import { Section } from '../../components/section';
 import { useTheme } from '../../components/theme';
 import { useServices } from '../../services/services-context';
 import type { DatabaseError } from '../../storage/database-error';
-import { MessageScreen } from '../shared/message-screen';
 
 const DATABASE_TEXTS = {
   history: { contents: 'your saved workouts', afterReset: 'History will be empty.' },
@@ -46,26 +47,25 @@ export function DatabaseErrorScreen({ error, onRetry }: { error: DatabaseError; 
       .then(onRetry, () => toast.show('The file couldn’t be set aside', 'error'));
   }
 
+  const resetSection = error.reason !== 'newer-version' && (
+    <Section>
+      <ListRow
+        icon="backup"
+        title="Start fresh"
+        subtitle="Sets this file aside"
+        hasChevron
+        onPress={() => setIsConfirming(true)}
+      />
+    </Section>
+  );
+
   return (
     <>
       {!(isWatch && isConfirming) && (
-        <MessageScreen
-          {...getExplanation(error)}
-          iconColor="warning"
-          mainAction={{ label: 'Try again', onPress: onRetry }}
-        >
-          {error.reason !== 'newer-version' && (
-            <Section>
-              <ListRow
-                icon="backup"
-                title="Start fresh"
-                subtitle="Sets this file aside"
-                hasChevron
-                onPress={() => setIsConfirming(true)}
-              />
-            </Section>
-          )}
-        </MessageScreen>
+        <Screen mainAction={{ label: 'Try again', onPress: onRetry }} lastRows={resetSection}>
+          <EmptyState {...getExplanation(error)} iconColor="warning" />
+          {!isWatch && resetSection}
+        </Screen>
       )}
       {isConfirming && (
         <Confirmation

@@ -1,4 +1,3 @@
-import { Spinner } from '../../components/spinner';
 import { MessageScreen } from '../shared/message-screen';
 import { goBack, resetStack } from '../shared/navigation';
 
@@ -18,11 +17,11 @@ export function NotFoundScreen() {
 
 /** Stands in for a screen whose workout or set is still loading, or does not exist. */
 export function MissingWorkoutScreen({ isLoading }: { isLoading: boolean }) {
-  if (isLoading) return <Spinner />;
   return (
     <MessageScreen
       icon="notFound"
       title="Workout not found"
+      isLoading={isLoading}
       message="It may have been deleted."
       mainAction={HOME_ACTION}
       onBack={goBack}

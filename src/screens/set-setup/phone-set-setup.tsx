@@ -55,7 +55,7 @@ export function PhoneSetSetup({ exerciseId }: { exerciseId: ExerciseId }) {
             <Badge icon="tap" color="rest">
               Tap
             </Badge>
-            <Text style={layout.fill}>Your arms stay still on this one.</Text>
+            <Text style={layout.fill}>Your wrist stays still in this lift.</Text>
           </View>
         )}
         <Text variant="caption">{COUNT_MODE_HINTS[countMode]}</Text>

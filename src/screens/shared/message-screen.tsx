@@ -1,21 +1,36 @@
-import type { ReactNode } from 'react';
-
 import type { Action } from '../../components/button';
 import { EmptyState, type EmptyStateProps } from '../../components/empty-state';
-import { Screen } from '../../components/screen';
+import { PhoneScreen } from '../../components/phone/phone-screen';
+import { Spinner } from '../../components/spinner';
+import { useTheme } from '../../components/theme';
+import { SwipeBack } from '../../components/watch/swipe-back';
+import { WatchPage } from '../../components/watch/watch-page';
 
 interface MessageScreenProps extends EmptyStateProps {
-  mainAction: Action;
+  screenTitle?: string;
+  /** Shows a spinner instead of the message. */
+  isLoading?: boolean;
+  mainAction?: Action;
   onBack?: () => void;
-  children?: ReactNode;
 }
 
-/** A screen that explains a problem and offers a way forward. */
-export function MessageScreen({ mainAction, onBack, children, ...message }: MessageScreenProps) {
+/** A screen that has only a short message: an empty list, or a problem and a way forward. */
+export function MessageScreen({
+  screenTitle,
+  isLoading,
+  mainAction,
+  onBack,
+  ...message
+}: MessageScreenProps) {
+  const props = {
+    title: screenTitle,
+    mainAction: isLoading ? undefined : mainAction,
+    children: isLoading ? <Spinner /> : <EmptyState {...message} />,
+  };
+  if (!useTheme().isWatch) return <PhoneScreen {...props} onBack={onBack} />;
   return (
-    <Screen mainAction={mainAction} onBack={onBack}>
-      <EmptyState {...message} />
-      {children}
-    </Screen>
+    <SwipeBack onBack={onBack}>
+      <WatchPage {...props} />
+    </SwipeBack>
   );
 }

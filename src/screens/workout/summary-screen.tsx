@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { Notice } from '../../components/notice';
+import type { Workout } from '../../domain/schemas';
 import { type SaveResult, STORAGE_FULL_MESSAGE } from '../../workout/workout-controller';
 import { ResumeRedirect } from '../root/entry-redirects';
 import { confirmWorkoutRemoval, getResumeHref, resetStack } from '../shared/navigation';
@@ -8,29 +9,29 @@ import { useController, useWorkoutState } from '../shared/runtime';
 import { useRetainedValue } from '../shared/use-retained-value';
 import { WorkoutView } from './workout-view';
 
-function getSaveNotice(saveResult: SaveResult | undefined, setCount: number) {
+function getSaveNotice(saveResult: SaveResult) {
   if (saveResult === 'write-failed') return <Notice icon="storage" message={STORAGE_FULL_MESSAGE} />;
-  if (saveResult === 'no-sets' && setCount === 0)
-    return <Notice icon="warning" message="Add at least one set" />;
+  if (saveResult === 'no-sets') return <Notice icon="warning" message="Add at least one set" />;
   return undefined;
 }
 
 export function SummaryScreen() {
   const controller = useController();
   const workout = useRetainedValue(useWorkoutState((state) => state.activeWorkout));
-  const [saveResult, setSaveResult] = useState<SaveResult>();
+  // The notice of a refused Save lasts until the workout changes.
+  const [lastSave, setLastSave] = useState<{ result: SaveResult; workout: Workout | null }>();
   if (!workout) return <ResumeRedirect />;
 
   async function saveWorkout() {
     const result = await controller.saveWorkout();
-    setSaveResult(result);
+    setLastSave({ result, workout: controller.store.getState().activeWorkout });
     if (result === 'saved') resetStack('/');
   }
 
   return (
     <WorkoutView
       workout={workout}
-      actionNotice={getSaveNotice(saveResult, workout.sets.length)}
+      actionNotice={lastSave?.workout === workout ? getSaveNotice(lastSave.result) : undefined}
       mainAction={{ label: 'Save', onPress: saveWorkout }}
       otherActions={[
         { label: 'Continue workout', icon: 'play', onPress: () => resetStack(getResumeHref(workout)) },
