@@ -15,17 +15,9 @@ interface ConfirmationProps {
   onCancel: () => void;
 }
 
-/** A bottom sheet on a phone, and a whole screen on a watch. */
-export function Confirmation({ title, message, action, onCancel }: ConfirmationProps) {
-  const { isWatch, width } = useTheme();
-  if (!isWatch) {
-    return (
-      <Sheet title={title} message={message} onClose={onCancel}>
-        <Button {...action} isLarge />
-        <Button label="Cancel" tone="neutral" onPress={onCancel} isLarge />
-      </Sheet>
-    );
-  }
+function WatchConfirmation({ title, message, action, onCancel }: ConfirmationProps) {
+  const { width } = useTheme();
+  useBackInterception(onCancel);
   return (
     <SwipeBack onBack={onCancel}>
       <View role="dialog" aria-modal aria-label={title} style={[layout.fill, layout.center, styles.dialog]}>
@@ -41,6 +33,17 @@ export function Confirmation({ title, message, action, onCancel }: ConfirmationP
         </View>
       </View>
     </SwipeBack>
+  );
+}
+
+/** A bottom sheet on a phone, and a whole screen on a watch. */
+export function Confirmation(props: ConfirmationProps) {
+  if (useTheme().isWatch) return <WatchConfirmation {...props} />;
+  return (
+    <Sheet title={props.title} message={props.message} onClose={props.onCancel}>
+      <Button {...props.action} isLarge />
+      <Button label="Cancel" tone="neutral" onPress={props.onCancel} isLarge />
+    </Sheet>
   );
 }
 

@@ -7,6 +7,9 @@ import { layout } from './layout';
 import { CARD_PADDING, CARD_RADIUS, colors, useTheme } from './theme';
 import { WatchItem } from './watch/watch-item';
 
+/** With less room than this beside it, a phone's action wraps under the message. */
+const MIN_MESSAGE_WIDTH = 170;
+
 interface NoticeProps {
   icon: IconName;
   message: string;
@@ -16,13 +19,19 @@ interface NoticeProps {
 
 /** A message that stays on screen for as long as its cause does. */
 export function Notice({ icon, message, action, isWarning = true }: NoticeProps) {
-  const { isWatch } = useTheme();
+  const { isWatch, fontScale } = useTheme();
   const color = isWarning ? 'warning' : 'text';
   const backgroundColor = isWarning ? colors.warningSurface : colors.control;
   return (
     <WatchItem>
       <View style={[isWatch ? styles.watchNotice : styles.phoneNotice, { backgroundColor }]}>
-        <View style={isWatch ? styles.watchMessage : [layout.row, styles.phoneMessage]}>
+        <View
+          style={
+            isWatch
+              ? styles.watchMessage
+              : [layout.row, styles.phoneMessage, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]
+          }
+        >
           <Icon name={icon} color={color} />
           <AlertText variant="tag" color={color} isCentered={isWatch} style={layout.shrink}>
             {message}
@@ -39,12 +48,21 @@ export function Notice({ icon, message, action, isWarning = true }: NoticeProps)
 const styles = StyleSheet.create({
   phoneNotice: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignContent: 'center',
     alignItems: 'center',
     minHeight: 56,
 
     borderRadius: CARD_RADIUS,
   },
-  phoneMessage: { flex: 1, paddingLeft: CARD_PADDING, paddingRight: 4, paddingVertical: 10 },
+  phoneMessage: {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingLeft: CARD_PADDING,
+    paddingRight: 8,
+    paddingVertical: 10,
+  },
   watchNotice: { borderRadius: 26 },
   watchMessage: { alignItems: 'center', gap: 2, paddingHorizontal: 14, paddingVertical: 8 },
   watchAction: { marginTop: -8 },

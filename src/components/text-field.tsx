@@ -17,7 +17,7 @@ export function TextField({ label, ...props }: TextInputProps & { label: string 
       selectionColor={colors.accentDim}
       style={[
         styles.field,
-        isWatch ? styles.watch : styles.phone,
+        isWatch ? styles.watch : [styles.phone, { minHeight: 140 * fontScale }],
         { fontSize: (isWatch ? sizes.caption : sizes.body) * fontScale },
       ]}
       {...props}
@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  phone: { minHeight: 140, padding: CARD_PADDING, borderRadius: CARD_RADIUS, backgroundColor: colors.card },
+  phone: { padding: CARD_PADDING, borderRadius: CARD_RADIUS, backgroundColor: colors.card },
   watch: {
     flex: 1,
     alignSelf: 'stretch',

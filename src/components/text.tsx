@@ -24,6 +24,8 @@ export interface TextProps extends NativeTextProps {
   isTabular?: boolean;
   /** Shrinks a string child to fit this width on one line. */
   fitWidth?: number;
+  /** Fits this instead of the child, so that a group of labels shares one size. */
+  fitText?: string;
 }
 
 export function Text({
@@ -32,13 +34,16 @@ export function Text({
   isCentered,
   isTabular,
   fitWidth,
+  fitText,
   style,
   ...props
 }: TextProps) {
   const { sizes, fontScale, isWatch } = useTheme();
   const { size, phoneFont, watchFont, maxScale } = VARIANTS[variant];
   const scaledSize = Math.max(MIN_FONT_SIZE, sizes[size] * Math.min(fontScale, maxScale));
-  const fontSize = fitWidth ? fitFontSize(String(props.children), scaledSize, fitWidth) : scaledSize;
+  const fontSize = fitWidth
+    ? fitFontSize(fitText ?? String(props.children), scaledSize, fitWidth)
+    : scaledSize;
 
   return (
     <NativeText

@@ -11,7 +11,7 @@ import {
 
 import { Text } from '../text';
 import { PHONE_MARGIN } from '../theme';
-import { PhoneFrame, type PhoneFrameProps } from './phone-frame';
+import { PhoneFrame, type PhoneFrameProps, useBarTitleWidth } from './phone-frame';
 
 /** The scroll offset at which the large title has passed under the navigation bar. */
 const TITLE_COLLAPSE_OFFSET = 44;
@@ -27,6 +27,7 @@ export interface PhoneScreenProps extends Omit<PhoneFrameProps, 'renderContent'>
 /** A large title that moves into the navigation bar once it has scrolled away. */
 function useCollapsingTitle(title: string | undefined) {
   const [isCollapsed, setIsCollapsed] = useState(false);
+  const barTitleWidth = useBarTitleWidth();
   return {
     largeTitle: title !== undefined && (
       <Text role="heading" variant="title">
@@ -34,7 +35,7 @@ function useCollapsingTitle(title: string | undefined) {
       </Text>
     ),
     barTitle: isCollapsed && (
-      <Text aria-hidden variant="label" isCentered>
+      <Text aria-hidden variant="label" fitWidth={barTitleWidth} isCentered>
         {title}
       </Text>
     ),

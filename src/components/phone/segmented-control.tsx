@@ -21,7 +21,10 @@ export interface SegmentedControlProps<Value> {
 }
 
 export function SegmentedControl<Value>({ label, segments, value, onChange }: SegmentedControlProps<Value>) {
-  const labelWidth = useTheme().cardContentWidth / segments.length - 16;
+  const labelWidth = useTheme().cardContentWidth / segments.length - 14;
+  const longestLabel = segments
+    .map((segment) => segment.label)
+    .sort((first, second) => second.length - first.length)[0];
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {segments.map((segment) => {
@@ -38,7 +41,12 @@ export function SegmentedControl<Value>({ label, segments, value, onChange }: Se
             {segment.icon && (
               <Icon name={segment.icon} color={isSelected ? segment.iconColor : 'secondary'} size={18} />
             )}
-            <Text variant="label" color={isSelected ? 'text' : 'secondary'} fitWidth={labelWidth}>
+            <Text
+              variant="label"
+              color={isSelected ? 'text' : 'secondary'}
+              fitWidth={labelWidth}
+              fitText={longestLabel}
+            >
               {segment.label}
             </Text>
           </Touchable>

@@ -8,13 +8,15 @@ import { Text } from '../text';
 import { TARGET_SIZE, useTheme } from '../theme';
 import { Card } from './card';
 
-const COMPACT_STEPPER_WIDTH = 192;
+const TITLE_WIDTH = 78;
+const BADGE_WIDTH = 112;
+const MIN_INLINE_WIDTH = 170;
+const MAX_INLINE_WIDTH = 196;
 
 export interface StepperCardProps {
   title: string;
-  /** Puts the title beside a smaller stepper instead of above it. */
+  /** Puts the title beside a smaller stepper instead of above it, where both fit. */
   isCompact?: boolean;
-  /** Shown under the title of a compact card. */
   badge?: ReactNode;
   errorMessage?: string;
   stepper: StepperControl;
@@ -29,20 +31,22 @@ export function StepperCard({
   stepper,
   renderValue,
 }: StepperCardProps) {
-  const { cardContentWidth } = useTheme();
-  const width = isCompact ? Math.min(COMPACT_STEPPER_WIDTH, cardContentWidth * 0.68) : cardContentWidth;
+  const { cardContentWidth, fontScale } = useTheme();
+  const widthBesideTitle = cardContentWidth - (badge ? BADGE_WIDTH : TITLE_WIDTH) * fontScale;
+  const isInline = isCompact && widthBesideTitle >= MIN_INLINE_WIDTH;
+  const width = isInline ? Math.min(MAX_INLINE_WIDTH, widthBesideTitle) : cardContentWidth;
   return (
     <Card style={isCompact ? styles.compactCard : styles.card}>
-      <View style={isCompact && styles.compactContent}>
-        <View style={[styles.title, isCompact && layout.fill]}>
-          <Text variant={isCompact ? 'body' : 'caption'} color="secondary">
+      <View style={isInline ? layout.spreadRow : styles.stacked}>
+        <View style={isInline ? styles.inlineTitle : layout.spreadRow}>
+          <Text variant={isInline ? 'body' : 'caption'} color="secondary">
             {title}
           </Text>
           {badge}
         </View>
         <View style={[layout.center, { width }, !isCompact && styles.stepper]}>
           <Stepper {...stepper}>
-            {renderValue({ size: isCompact ? 28 : 52, maxWidth: width - 2 * TARGET_SIZE - 8 })}
+            {renderValue({ size: isCompact ? 28 : 52, maxWidth: width - 2 * TARGET_SIZE - 4 })}
           </Stepper>
         </View>
       </View>
@@ -56,9 +60,9 @@ export function StepperCard({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 2, paddingBottom: 12 },
-  compactCard: { gap: 6, paddingVertical: 11 },
-  compactContent: { flexDirection: 'row', alignItems: 'center' },
-  title: { alignItems: 'flex-start', gap: 2 },
-  stepper: { minHeight: 64 },
+  card: { gap: 2, paddingBottom: 10 },
+  compactCard: { gap: 6, paddingVertical: 10 },
+  stacked: { gap: 2 },
+  inlineTitle: { flex: 1, alignItems: 'flex-start', gap: 2 },
+  stepper: { minHeight: 68 },
 });

@@ -11,17 +11,27 @@ interface StepperPageProps {
   value: string;
   unit?: string;
   stepper: StepperControl;
-  onDone: () => void;
+  onBack: () => void;
+  /** Defaults to `onBack`. */
+  onDone?: () => void;
   /** One row of controls under the stepper. */
   children?: ReactNode;
 }
 
 /** A whole watch screen for changing one value. */
-export function StepperPage({ title, value, unit, stepper, onDone, children }: StepperPageProps) {
+export function StepperPage({
+  title,
+  value,
+  unit,
+  stepper,
+  onBack,
+  onDone = onBack,
+  children,
+}: StepperPageProps) {
   const { width, sizes } = useTheme();
   const bounds = { size: sizes.timer, maxWidth: width - 2 * (WATCH_PAGE_MARGIN + TARGET_SIZE) };
   return (
-    <SwipeBack onBack={onDone}>
+    <SwipeBack onBack={onBack}>
       <WatchPage title={title} mainAction={{ label: 'Done', onPress: onDone }}>
         <Stepper {...stepper}>
           {unit === undefined ? (

@@ -61,7 +61,7 @@ export function PhoneActiveSet(model: ActiveSetModel) {
         />
         <View style={[layout.ignoreTouches, styles.repCaptions]}>
           <Text color={isTapMode ? 'rest' : 'secondary'} isCentered>
-            {isTapMode ? 'Double-tap here for each rep' : 'reps'}
+            {isTapMode ? 'Double-tap to count' : 'reps'}
           </Text>
           {lastTimeSet && (
             <RepTarget targetReps={lastTimeSet.reps} caption={`Last time: ${formatSet(lastTimeSet, unit)}`} />

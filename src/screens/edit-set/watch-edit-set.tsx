@@ -46,6 +46,7 @@ export function WatchEditSet(model: EditSetModel) {
       value={String(set.reps)}
       unit={pluralizeNoun('rep', set.reps)}
       stepper={createRepsStepper(model)}
+      onBack={goBack}
       onDone={model.onDone}
     >
       <View style={layout.centeredRow}>

@@ -17,7 +17,7 @@ export function InProgressCard({ workout, today }: { workout: WorkoutInProgress;
   const start = isForgotten ? formatDate(startTime, today) : `since ${startTime.format('h:mm a')}`;
   return (
     <Card>
-      <View style={layout.row}>
+      <View style={[layout.row, styles.header]}>
         <View style={styles.text}>
           <Text role="heading" variant="label" color={isForgotten ? 'warning' : 'accent'}>
             {isForgotten ? 'Unfinished workout' : 'Workout in progress'}
@@ -46,4 +46,7 @@ export function InProgressCard({ workout, today }: { workout: WorkoutInProgress;
   );
 }
 
-const styles = StyleSheet.create({ text: { flex: 1, gap: 2 } });
+const styles = StyleSheet.create({
+  header: { flexWrap: 'wrap', gap: 8 },
+  text: { flexGrow: 1, flexShrink: 1, gap: 2 },
+});

@@ -1,6 +1,7 @@
 import { BODY_AREAS, type Exercise, EXERCISES, getExercise } from '../../domain/exercises';
 import { getLocalStartTime } from '../../domain/local-time';
 import { getBodyAreaName, getExerciseIds, getExerciseSets } from '../../domain/workout-queries';
+import { useServices } from '../../services/services-context';
 import { formatDate, formatTopSet } from '../shared/format';
 import { useLastPerformances } from '../shared/history-queries';
 import { useDisplayUnit, useEndedSets } from '../shared/runtime';
@@ -16,6 +17,7 @@ export interface ExerciseRowModel {
 /** Recent exercises, then the catalogue by body area. Undefined while loading. */
 export function useExerciseSections() {
   const unit = useDisplayUnit();
+  const utcOffsetMinutes = useServices().clock.getUtcOffsetMinutes();
   const today = useToday();
   const currentSets = useEndedSets();
   const performances = useLastPerformances();
@@ -23,10 +25,8 @@ export function useExerciseSections() {
 
   function createRow(exercise: Exercise): ExerciseRowModel {
     const sets = getExerciseSets(currentSets, exercise.id).filter((set) => set.reps > 0);
-    if (sets.length > 0)
-      return { exercise, lastTime: { topSet: formatTopSet(sets, unit), date: 'this workout' } };
-
-    const performance = performances?.[exercise.id];
+    const startedAt = sets.at(-1)?.startedAt;
+    const performance = startedAt ? { sets, startedAt, utcOffsetMinutes } : performances?.[exercise.id];
     if (!performance) return { exercise };
     const day = getLocalStartTime(performance).startOf('day');
     const date = day.isSame(today) ? 'today' : formatDate(day, today, 'D MMM');

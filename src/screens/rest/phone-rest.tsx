@@ -59,7 +59,7 @@ export function PhoneRest(model: RestModel) {
       </View>
       <RepsCard
         title={`Set ${model.setNumber} done`}
-        badge={<SetMarkerBadge marker={model.marker} />}
+        badge={model.marker && <SetMarkerBadge {...model.marker} />}
         isCompact
         set={set}
         onEdit={(edit) => controller.editWorkout(set.workoutId, edit)}

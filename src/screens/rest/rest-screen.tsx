@@ -1,3 +1,5 @@
+import { useIsFocused } from 'expo-router';
+
 import { DoublePressGuard } from '../../components/double-press-guard';
 import { useAnnouncement } from '../../components/hooks/use-announcement';
 import { useTheme } from '../../components/theme';
@@ -14,7 +16,7 @@ function Rest({ workout, set }: { workout: Workout; set: WorkoutSet }) {
   const { isWatch } = useTheme();
   const model = useRest(workout, set);
   const WatchView = model.isOver ? WatchRestOver : WatchRest;
-  useAnnouncement(model.isOver ? 'Rest over' : null);
+  useAnnouncement(useIsFocused() && model.isOver ? 'Rest over' : null);
   return (
     <>
       {isWatch ? <WatchView {...model} /> : <PhoneRest {...model} />}

@@ -6,7 +6,7 @@ import { useRestTimeControl } from './use-set-setup';
 
 function RestTimePage({ exerciseId }: { exerciseId: ExerciseId }) {
   const { text, stepper } = useRestTimeControl(exerciseId);
-  return <StepperPage title="Rest time" value={text} stepper={stepper} onDone={goBack} />;
+  return <StepperPage title="Rest time" value={text} stepper={stepper} onBack={goBack} />;
 }
 
 /** Watch only: a phone changes the rest time in place. */

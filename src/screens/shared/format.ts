@@ -99,6 +99,8 @@ export function formatSets(sets: SetResult[], unit: WeightUnit): string {
     else groups.push({ load, reps: [set.reps] });
   }
   return joinDetails(
-    ...groups.map(({ load, reps }) => (load ? `${load} × ${reps.join(', ')}` : `${reps.join(', ')} reps`)),
+    ...groups.map(({ load, reps }) =>
+      load ? `${load} × ${reps.join(', ')}` : `${reps.join(', ')} ${pluralizeNoun('rep', Math.max(...reps))}`,
+    ),
   );
 }

@@ -19,7 +19,7 @@ export function WatchWeightPage({ control }: { control: WeightControl }) {
       value={control.text}
 
       stepper={createWeightStepper(control, stepSize)}
-      onDone={goBack}
+      onBack={goBack}
     >
       <WatchChip
         label={`Step ${stepSize}, change step size`}

@@ -14,12 +14,10 @@ export function getSetMarker(set: WorkoutSet, isRecord: boolean): SetMarker | un
   return isRecord ? { icon: 'record', text: 'Record' } : undefined;
 }
 
-export function SetMarkerBadge({ marker }: { marker: SetMarker | undefined }) {
+export function SetMarkerBadge({ icon, text }: SetMarker) {
   return (
-    marker && (
-      <Badge icon={marker.icon} color="warning">
-        {marker.text}
-      </Badge>
-    )
+    <Badge icon={icon} color="warning">
+      {text}
+    </Badge>
   );
 }

@@ -34,7 +34,7 @@ export function SetRow({ set, setNumber, marker, onPress }: SetRowProps) {
           {setNumber}
         </Text>
       }
-      trailing={marker ? <SetMarkerBadge marker={marker} /> : set.edited && editedMarker}
+      trailing={marker ? <SetMarkerBadge {...marker} /> : set.edited && editedMarker}
       onPress={onPress}
     />
   );
