@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { type Action, Button } from './button';
+import { useBackInterception } from './hooks/use-back-interception';
 import { layout } from './layout';
 import { Sheet } from './phone/sheet';
 import { RoundButton } from './round-button';

@@ -1,8 +1,8 @@
 import { Text as NativeText, StyleSheet, type TextStyle, View } from 'react-native';
 
 import { DIGIT_CENTERING_EM, estimateTextWidth, fitFontSize, LINE_HEIGHT_EM } from './font-metrics';
-import { Text } from './text';
-import { type ColorName, colors, fonts, useTheme } from './theme';
+import { Text, useFontSize } from './text';
+import { type ColorName, colors, fonts } from './theme';
 
 // Digits fill only 0.7 em of the line. Trimming the rest centres them and lets labels sit close.
 const BOTTOM_TRIM_EM = 0.12;
@@ -44,8 +44,7 @@ export function Numeral({ children, size, maxWidth, color = 'text', role }: Nume
 }
 
 export function useUnitWidth(unit: string): number {
-  const { sizes, fontScale } = useTheme();
-  return estimateTextWidth(unit, sizes.caption * fontScale) + UNIT_GAP;
+  return estimateTextWidth(unit, useFontSize('caption')) + UNIT_GAP;
 }
 
 /** A numeral followed by its unit. `maxWidth` covers both. */

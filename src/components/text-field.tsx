@@ -1,10 +1,12 @@
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
+import { useFontSize } from './text';
 import { CARD_PADDING, CARD_RADIUS, colors, fonts, useTheme } from './theme';
 
 /** A wrapping text input, whose return key submits. */
 export function TextField({ label, ...props }: TextInputProps & { label: string }) {
-  const { isWatch, sizes, fontScale } = useTheme();
+  const { isWatch } = useTheme();
+  const fontSize = useFontSize(isWatch ? 'caption' : 'body');
   return (
     <TextInput
       aria-label={label}
@@ -17,8 +19,8 @@ export function TextField({ label, ...props }: TextInputProps & { label: string 
       selectionColor={colors.accentDim}
       style={[
         styles.field,
-        isWatch ? styles.watch : [styles.phone, { minHeight: 140 * fontScale }],
-        { fontSize: (isWatch ? sizes.caption : sizes.body) * fontScale },
+        isWatch ? styles.watch : [styles.phone, { minHeight: 8 * fontSize }],
+        { fontSize },
       ]}
       {...props}
     />

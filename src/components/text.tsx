@@ -14,10 +14,20 @@ const VARIANTS = {
   caption: { size: 'caption', phoneFont: fonts.medium, watchFont: fonts.medium, maxScale: 2 },
   /** The top line of a watch, where a round screen is narrowest. */
   status: { size: 'caption', phoneFont: fonts.semiBold, watchFont: fonts.medium, maxScale: 1.1 },
+  axis: { size: 'caption', phoneFont: fonts.medium, watchFont: fonts.medium, maxScale: 1.1 },
 } as const;
 
+type TextVariant = keyof typeof VARIANTS;
+
+/** The size of `variant` on this display, with the system font scale applied. */
+export function useFontSize(variant: TextVariant): number {
+  const { sizes, fontScale } = useTheme();
+  const { size, maxScale } = VARIANTS[variant];
+  return Math.max(MIN_FONT_SIZE, sizes[size] * Math.min(fontScale, maxScale));
+}
+
 export interface TextProps extends NativeTextProps {
-  variant?: keyof typeof VARIANTS;
+  variant?: TextVariant;
   color?: ColorName;
   isCentered?: boolean;
   /** Gives all digits one width, so that a changing value does not shift. */
@@ -38,9 +48,9 @@ export function Text({
   style,
   ...props
 }: TextProps) {
-  const { sizes, fontScale, isWatch } = useTheme();
-  const { size, phoneFont, watchFont, maxScale } = VARIANTS[variant];
-  const scaledSize = Math.max(MIN_FONT_SIZE, sizes[size] * Math.min(fontScale, maxScale));
+  const { isWatch } = useTheme();
+  const { phoneFont, watchFont } = VARIANTS[variant];
+  const scaledSize = useFontSize(variant);
   const fontSize = fitWidth
     ? fitFontSize(fitText ?? String(props.children), scaledSize, fitWidth)
     : scaledSize;

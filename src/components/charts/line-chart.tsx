@@ -2,7 +2,7 @@ import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import { Circle, Line, Polyline, Svg } from 'react-native-svg';
 
 import { estimateTextWidth, LINE_HEIGHT_EM } from '../font-metrics';
-import { Text } from '../text';
+import { Text, useFontSize } from '../text';
 import { colors, useTheme } from '../theme';
 import { getTimeTicks, getValueTicks } from './axis';
 
@@ -45,8 +45,8 @@ export function LineChart({
   selectedPoint,
   onSelectPoint,
 }: LineChartProps) {
-  const { sizes, fontScale, isWatch } = useTheme();
-  const fontSize = sizes.caption * fontScale;
+  const { isWatch } = useTheme();
+  const fontSize = useFontSize('axis');
   const labelHeight = fontSize * LINE_HEIGHT_EM;
 
   const values = points.map((point) => point.value);
@@ -122,14 +122,20 @@ export function LineChart({
         )}
       </Svg>
       {valueTicks.map((tick) => (
-        <Text key={tick} variant="caption" style={[styles.valueLabel, { top: getY(tick) - labelHeight / 2 }]}>
+        <Text
+          key={tick}
+          variant="axis"
+          color="secondary"
+          style={[styles.valueLabel, { top: getY(tick) - labelHeight / 2 }]}
+        >
           {formatValue(tick)}
         </Text>
       ))}
       {timeTicks.map((tick) => (
         <Text
           key={tick.timeMs}
-          variant="caption"
+          variant="axis"
+          color="secondary"
           style={[
             styles.timeLabel,
             { left: Math.max(0, getX(tick.timeMs) - estimateTextWidth(tick.label, fontSize) / 2) },

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import { Numeral, Quantity } from '../numeral';
 import { Stepper, type StepperControl } from '../stepper';
-import { TARGET_SIZE, useTheme } from '../theme';
+import { useTheme } from '../theme';
 import { SwipeBack } from './swipe-back';
-import { WATCH_PAGE_MARGIN, WatchPage } from './watch-page';
+import { useWidthBetweenButtons, WatchPage } from './watch-page';
 
 interface StepperPageProps {
   title: string;
@@ -28,8 +28,9 @@ export function StepperPage({
   onDone = onBack,
   children,
 }: StepperPageProps) {
-  const { width, sizes } = useTheme();
-  const bounds = { size: sizes.timer, maxWidth: width - 2 * (WATCH_PAGE_MARGIN + TARGET_SIZE) };
+  const { sizes } = useTheme();
+  const numeralWidth = useWidthBetweenButtons();
+  const bounds = { size: sizes.timer, maxWidth: numeralWidth };
   return (
     <SwipeBack onBack={onBack}>
       <WatchPage title={title} mainAction={{ label: 'Done', onPress: onDone }}>

@@ -6,9 +6,9 @@ import { useAnnouncement } from '../../components/hooks/use-announcement';
 import { Icon } from '../../components/icon';
 import { layout } from '../../components/layout';
 import { Text } from '../../components/text';
-import { TARGET_SIZE, useTheme } from '../../components/theme';
+import { useTheme } from '../../components/theme';
 import { Touchable } from '../../components/touchable';
-import { WATCH_PAGE_MARGIN, WatchPage } from '../../components/watch/watch-page';
+import { useWidthBetweenButtons, WatchPage } from '../../components/watch/watch-page';
 import { formatSet } from '../shared/format';
 import { useDisplayUnit, useWorkoutState } from '../shared/runtime';
 import { ModeAndTime } from './mode-and-time';
@@ -31,6 +31,7 @@ function getRepAreaAction({ set, isMovementMissing, switchToTapsAction, tapActio
 
 export function WatchActiveSet(model: ActiveSetModel) {
   const { width, sizes } = useTheme();
+  const numeralWidth = useWidthBetweenButtons();
   const unit = useDisplayUnit();
   const warning = useWarning(model);
   const { set, lastTimeSet } = model;
@@ -51,11 +52,7 @@ export function WatchActiveSet(model: ActiveSetModel) {
   return (
     <WatchPage title={model.exercise.name} status={<ModeAndTime {...set} />} mainAction={model.mainAction}>
       <Touchable {...getRepAreaAction(model)} style={layout.overlay} />
-      <RepCountRow
-        size={sizes.repCount}
-        maxWidth={width - 2 * (WATCH_PAGE_MARGIN + TARGET_SIZE)}
-        buttonDiameter={sizes.roundButton}
-      />
+      <RepCountRow size={sizes.repCount} maxWidth={numeralWidth} buttonDiameter={sizes.roundButton} />
       <View style={[layout.ignoreTouches, styles.caption]}>
         <Text
           variant={warning ? 'tag' : 'caption'}

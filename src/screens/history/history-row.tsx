@@ -74,7 +74,7 @@ export const WatchHistoryRow = memo(function WatchHistoryRow(row: HistoryRowMode
         </Text>
       )}
       <ListRowContent
-        title={joinDetails(date, `${getWholeMinutes(durationMs)} min`)}
+        title={joinDetails(date, `${getWholeMinutes(durationMs)}\u00A0min`)}
         subtitle={counts}
         onPress={onPress}
       />
