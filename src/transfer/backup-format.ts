@@ -3,7 +3,7 @@ import type { WorkoutSet } from '../domain/schemas';
 export const BACKUP_FORMAT = 'watch-workout-counter-backup';
 export const BACKUP_VERSION = 1;
 
-/** A restore holds the whole file in memory. 10,000 workouts of 20 sets take about 36 MB. */
+/** A restore holds the whole file in memory. The limit leaves room for over 10,000 workouts of 20 sets. */
 export const MAX_BACKUP_SIZE_MB = 50;
 
 /**

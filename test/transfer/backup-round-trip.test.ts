@@ -6,21 +6,18 @@ import {
   MAX_REPS,
   MAX_REST_SECONDS,
   MAX_UTC_OFFSET_MINUTES,
-  MAX_WEIGHT,
   MIN_REST_SECONDS,
   SENSITIVITIES,
-  WEIGHT_RESOLUTION,
   WEIGHT_UNITS,
 } from '../../src/domain/schemas';
 import { createWorkout } from '../builders';
+import { weightArbitrary } from '../domain/arbitraries';
 import { createBackupText, createDailyWorkouts, createTransferFixture } from './transfer-fixture';
 
 const timestamp = fc
   .date({ min: new Date(0), max: new Date('2100-01-01'), noInvalidDate: true })
   .map((date) => date.toJSON());
-const weight = fc.option(
-  fc.nat(MAX_WEIGHT / WEIGHT_RESOLUTION).map((stepCount) => stepCount * WEIGHT_RESOLUTION),
-);
+const weight = fc.option(weightArbitrary);
 const unit = fc.constantFrom(...WEIGHT_UNITS);
 const exerciseId = fc.constantFrom(...EXERCISE_IDS);
 const countMode = fc.constantFrom(...COUNT_MODES);
