@@ -13,6 +13,7 @@ export function DataControls() {
     <ControlCard title="Synthetic data" note="Restarts the app">
       <div className="buttons">
         <button onClick={() => restartWithTask('load-history')}>Sample history</button>
+        <button onClick={() => restartWithTask('load-long-history')}>3,000 workouts</button>
         <button onClick={() => restartWithTask('load-active-workout')}>Active workout</button>
         <button onClick={() => restartWithTask('load-longest-values')}>Longest values</button>
         <button className="destructive" onClick={resetDevice}>

@@ -1,5 +1,4 @@
-import { DEFAULT_SETTINGS } from '../../src/domain/preferences';
-import type { ExercisePreferences, Workout } from '../../src/domain/schemas';
+import type { Workout, WorkoutSet } from '../../src/domain/schemas';
 import { deviceDatabases } from '../../src/platform/databases';
 import { uuidGenerator } from '../../src/platform/ids';
 import type { DatabaseName } from '../../src/services/databases';
@@ -11,24 +10,38 @@ import { simulatedClock } from '../stand-ins/simulated-clock';
 import { usePreviewSettings } from './preview-settings';
 import { convertToSavedWorkout, createLongestWorkout, createTypicalWorkout } from './sample-workouts';
 
-const SAMPLE_WORKOUT_COUNT = 40;
 const DAY_MS = 24 * 60 * 60 * 1000;
+
+/** Stores the preferences and the unit that performing `sets` would have left, and any `activeWorkout`. */
+async function updateCurrentState(sets: WorkoutSet[], activeWorkout?: Workout): Promise<void> {
+  const store = await openCurrentStateStore(deviceDatabases);
+  const state = structuredClone(store.initialState);
+  if (activeWorkout) state.activeWorkout = activeWorkout;
+  for (const { exerciseId, restSeconds, weight, unit, countMode } of sets) {
+    state.preferences[exerciseId] = { exerciseId, restSeconds, lastWeight: weight, unit, countMode };
+    state.settings.unit = unit;
+  }
+  await store.write(state).finally(store.close);
+}
 
 async function insertWorkouts(workouts: Workout[]): Promise<void> {
   const history = await openHistoryStore(deviceDatabases, console.error);
   await history.insertWorkouts(workouts).finally(history.close);
+  await updateCurrentState(workouts.flatMap((workout) => workout.sets));
 }
 
-/** Also stores the preferences and the unit that performing the workout's sets would have left. */
-async function writeActiveWorkout(activeWorkout: Workout): Promise<void> {
-  const preferences: ExercisePreferences = {};
-  const settings = { ...DEFAULT_SETTINGS };
-  for (const { exerciseId, restSeconds, weight, unit, countMode } of activeWorkout.sets) {
-    preferences[exerciseId] = { exerciseId, restSeconds, lastWeight: weight, unit, countMode };
-    settings.unit = unit;
-  }
-  const store = await openCurrentStateStore(deviceDatabases);
-  await store.write({ activeWorkout, preferences, settings }).finally(store.close);
+function insertSampleHistory(options: {
+  nowMs: number;
+  workoutCount: number;
+  setsPerWorkout?: number;
+}): Promise<void> {
+  return insertWorkouts(
+    createSampleHistory({ ...options, utcOffsetMinutes: simulatedClock.getUtcOffsetMinutes() }),
+  );
+}
+
+function writeActiveWorkout(workout: Workout): Promise<void> {
+  return updateCurrentState(workout.sets, workout);
 }
 
 async function executeSql(name: DatabaseName, sql: string): Promise<void> {
@@ -37,14 +50,9 @@ async function executeSql(name: DatabaseName, sql: string): Promise<void> {
 }
 
 const DATABASE_TASKS = {
-  'load-history': (nowMs) =>
-    insertWorkouts(
-      createSampleHistory({
-        workoutCount: SAMPLE_WORKOUT_COUNT,
-        nowMs,
-        utcOffsetMinutes: simulatedClock.getUtcOffsetMinutes(),
-      }),
-    ),
+  'load-history': (nowMs) => insertSampleHistory({ nowMs, workoutCount: 40 }),
+  // Each exercise is in every third workout, so its chart has 1,000 points.
+  'load-long-history': (nowMs) => insertSampleHistory({ nowMs, workoutCount: 3000, setsPerWorkout: 2 }),
   'load-active-workout': (nowMs) => writeActiveWorkout(createTypicalWorkout(uuidGenerator.createId(), nowMs)),
   'load-longest-values': async (nowMs) => {
     await insertWorkouts([

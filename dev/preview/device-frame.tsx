@@ -3,6 +3,7 @@ import './device-frame.css';
 import { type PropsWithChildren, useEffect, useRef } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { useRecentStatementCount } from '../stand-ins/browser-databases';
 import { type Device, DEVICES } from './devices';
 import { previewServices, useDeviceEvent } from './preview-services';
 import { usePreviewSettings } from './preview-settings';
@@ -41,6 +42,7 @@ function DeviceEventBanner() {
 export function DeviceFrame({ children }: PropsWithChildren) {
   const device = usePreviewSettings((settings) => DEVICES[settings.deviceId]);
   const isActualSize = usePreviewSettings((settings) => settings.isActualSize);
+  const isStorageBusy = useRecentStatementCount((count) => count > 0);
   const windowHeight = useWindowDimensions().height;
   const screenRef = useRef<HTMLElement>(null);
   const { shape, width, height, insets } = device;
@@ -62,7 +64,13 @@ export function DeviceFrame({ children }: PropsWithChildren) {
       >
         {isWatch && <div className="strap" />}
         <div className="case">
-          <section ref={screenRef} className="screen" aria-label="Device screen" style={{ width, height }}>
+          <section
+            ref={screenRef}
+            className="screen"
+            aria-label="Device screen"
+            aria-busy={isStorageBusy}
+            style={{ width, height }}
+          >
             {children}
             <SystemBars {...device} />
           </section>

@@ -30,8 +30,6 @@ export const NO_FAULTS = {
   hasIoErrors: false,
 };
 
-export const SETTINGS_STORAGE_KEY = 'preview-settings';
-
 /** Kept in local storage, so that a reload is a restart of the app on the same device. */
 export const usePreviewSettings = create<PreviewSettings>()(
   persist(
@@ -44,6 +42,6 @@ export const usePreviewSettings = create<PreviewSettings>()(
       ...NO_FAULTS,
       pendingTaskIds: [],
     }),
-    { name: SETTINGS_STORAGE_KEY },
+    { name: 'preview-settings' },
   ),
 );

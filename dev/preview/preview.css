@@ -1,3 +1,7 @@
+body {
+  background: #0a0b0d;
+}
+
 /* Rules for elements are limited to `aside`, so that none reaches the app's own views. */
 .preview {
   display: grid;
@@ -60,6 +64,9 @@
     display: grid;
     grid-template-columns: 1fr 1fr;
     gap: 6px;
+  }
+  .buttons :nth-child(odd):last-child {
+    grid-column: span 2;
   }
   .buttons.single-row {
     grid-auto-columns: 1fr;

@@ -12,8 +12,11 @@ import { openCurrentStateStore } from '../../src/storage/open-current-state-stor
 import { limitDiskSpace } from '../disk-full';
 import { usePreviewSettings } from '../preview/preview-settings';
 
-/** A write has ended when no statement has followed for this long. */
-const WRITE_DEBOUNCE_MS = 50;
+/** A read or write has ended when no statement has followed for this long. */
+const IDLE_DELAY_MS = 50;
+
+/** Statements that are running, or ended within `IDLE_DELAY_MS`. */
+export const useRecentStatementCount = create(() => 0);
 
 /** The active workout as the app last stored it. The controls learn the running set from this. */
 export const useStoredWorkout = create<{ workout: Workout | null }>(() => ({ workout: null }));
@@ -39,7 +42,7 @@ function observeActiveWorkout(database: SQLiteDatabase): SqlDatabase {
     async getAllAsync<Row>(sql: string, parameters: SqlValue[]) {
       clearTimeout(timeoutId);
       const rows = await database.getAllAsync<Row>(sql, parameters);
-      timeoutId = setTimeout(updateStoredWorkout, WRITE_DEBOUNCE_MS);
+      timeoutId = setTimeout(updateStoredWorkout, IDLE_DELAY_MS);
       return rows;
     },
     closeAsync: () => database.closeAsync(),
@@ -47,17 +50,24 @@ function observeActiveWorkout(database: SQLiteDatabase): SqlDatabase {
 }
 
 /** Waits while storage is paused, and rejects while I/O errors are turned on. */
-async function waitForStorage(): Promise<void> {
+async function runStatement<Result>(execute: () => Promise<Result>): Promise<Result> {
   while (usePreviewSettings.getState().isStoragePaused) {
     await new Promise((resolve) => setTimeout(resolve, 100));
   }
   if (usePreviewSettings.getState().hasIoErrors) throw new Error('Simulated disk I/O error');
+
+  useRecentStatementCount.setState((count) => count + 1);
+  try {
+    return await execute();
+  } finally {
+    setTimeout(() => useRecentStatementCount.setState((count) => count - 1), IDLE_DELAY_MS);
+  }
 }
 
 function addStorageFaults(database: SqlDatabase): SqlDatabase {
   return {
-    execAsync: (sql) => waitForStorage().then(() => database.execAsync(sql)),
-    getAllAsync: (sql, parameters) => waitForStorage().then(() => database.getAllAsync(sql, parameters)),
+    execAsync: (sql) => runStatement(() => database.execAsync(sql)),
+    getAllAsync: (sql, parameters) => runStatement(() => database.getAllAsync(sql, parameters)),
     closeAsync: () => database.closeAsync(),
   };
 }

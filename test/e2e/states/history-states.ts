@@ -10,7 +10,7 @@ async function pressFromHome(app: PreviewDriver, ...labels: string[]) {
 const EMPTY_HISTORY: StateSequence = {
   launchOptions: { path: '/progress/bench-press', pendingTaskIds: ['load-active-workout'] },
   states: [
-    { name: 'chart-empty', expectedText: /start its chart/ },
+    { name: 'chart-empty', expectedText: 'No chart yet' },
     {
       name: 'history-empty',
       enter: (app) => pressFromHome(app, 'History'),
@@ -19,7 +19,7 @@ const EMPTY_HISTORY: StateSequence = {
     {
       name: 'progress-empty',
       enter: (app) => pressFromHome(app, 'Progress'),
-      expectedText: /^Save a workout/,
+      expectedText: 'No records yet',
     },
     {
       name: 'history-one-workout',
@@ -60,7 +60,7 @@ const SAMPLE_HISTORY: StateSequence = {
   ],
 };
 
-const LONGEST_HISTORY: StateSequence = {
+const LONGEST_VALUES: StateSequence = {
   launchOptions: { path: '/history', pendingTaskIds: ['load-longest-values'] },
   states: [
     { name: 'longest-history', expectedText: /4 exercises/ },
@@ -77,6 +77,11 @@ const LONGEST_HISTORY: StateSequence = {
       expectedText: /^Top weight from/,
     },
   ],
+};
+
+const LONG_HISTORY: StateSequence = {
+  launchOptions: { path: '/progress/bench-press', pendingTaskIds: ['load-long-history'] },
+  states: [{ name: 'chart-thousand-points', expectedText: /over 1,000 workouts$/ }],
 };
 
 const RESTORE: StateSequence = {
@@ -115,4 +120,4 @@ const RESTORE: StateSequence = {
   ],
 };
 
-export const HISTORY_SEQUENCES = [SAMPLE_HISTORY, EMPTY_HISTORY, LONGEST_HISTORY, RESTORE];
+export const HISTORY_SEQUENCES = [SAMPLE_HISTORY, EMPTY_HISTORY, LONGEST_VALUES, LONG_HISTORY, RESTORE];

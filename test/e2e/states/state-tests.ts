@@ -34,6 +34,7 @@ export function declareStateTests(deviceId: DeviceId, visitState: StateVisitor):
           await test.step(name, async () => {
             await enter?.(app);
             await expect(app.getText(expectedText).or(app.getLabelled(expectedText)).first()).toBeVisible();
+            await app.waitForStorage();
             for (const hasLargeText of [false, true]) {
               await waitForFrames(app.screen);
               await visitState(app, name, hasLargeText);

@@ -14,9 +14,12 @@ function createLabelPattern(label: string): RegExp {
   return new RegExp(`^${label.replace(/[+.?]/g, '\\$&')}($|,| ·)`);
 }
 
-function receivesTouches(element: Element): boolean {
+/** Scrolls to `element` if its centre is not on the screen. Returns whether a touch there reaches it. */
+function revealElement(element: Element): boolean {
   const { x, y, width, height } = element.getBoundingClientRect();
-  return element.contains(document.elementFromPoint(x + width / 2, y + height / 2));
+  const elementsAtCenter = document.elementsFromPoint(x + width / 2, y + height / 2);
+  if (!elementsAtCenter.includes(element)) element.scrollIntoView({ block: 'center' });
+  return element.contains(elementsAtCenter[0] ?? null);
 }
 
 /** Operates the app on the preview's device, and the controls beside it. */
@@ -54,6 +57,16 @@ export class PreviewDriver {
     await this.screen.waitFor({ timeout: BUNDLE_TIMEOUT_MS });
   }
 
+  /** Waits until the app's database reads and writes have ended. */
+  async waitForStorage() {
+    await expect(this.screen).toHaveAttribute('aria-busy', 'false');
+  }
+
+  async reloadApp() {
+    await this.waitForStorage();
+    await this.loadPath(this.page.url());
+  }
+
   /** Screens lower in the stack stay mounted, so this and the next locators match only what is displayed. */
   getText(text: string | RegExp): Locator {
     return this.screen.getByText(text, { exact: true }).filter({ visible: true }).first();
@@ -71,9 +84,8 @@ export class PreviewDriver {
   /** Scrolls to the button, and waits for the end of the app's double-press guard. */
   async revealButton(label: string | RegExp): Promise<Locator> {
     const button = this.getButton(label);
-    await button.scrollIntoViewIfNeeded();
     await expect
-      .poll(() => button.evaluate(receivesTouches), {
+      .poll(() => button.evaluate(revealElement), {
         intervals: [50],
         message: `"${label}" receives touches`,
       })

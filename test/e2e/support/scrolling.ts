@@ -7,9 +7,15 @@ export function waitForFrames(screen: Locator): Promise<void> {
   });
 }
 
-function findScrollElement(screen: Element): Element {
-  const root =
-    [...screen.querySelectorAll('[aria-modal]')].find((dialog) => dialog.checkVisibility()) ?? screen;
+/** The open dialog, which covers everything else, or the whole screen. */
+export function getTopLayer(screen: Locator) {
+  return screen.evaluateHandle(
+    (element) =>
+      [...element.querySelectorAll('[aria-modal]')].find((dialog) => dialog.checkVisibility()) ?? element,
+  );
+}
+
+function findScrollElement(root: Element): Element {
   const isScrollable = (element: Element) =>
     element.scrollHeight > element.clientHeight + 1 &&
     /auto|scroll/.test(getComputedStyle(element).overflowY);
@@ -19,7 +25,7 @@ function findScrollElement(screen: Element): Element {
 
 /** The displayed screen's vertical scroll view. `maxOffset` is 0 when nothing scrolls. */
 export async function getScrollView(screen: Locator) {
-  const handle = await screen.evaluateHandle(findScrollElement);
+  const handle = await (await getTopLayer(screen)).evaluateHandle(findScrollElement);
   return {
     /** A virtualised list grows as it scrolls, so `maxOffset` can change. */
     getMetrics: () =>
