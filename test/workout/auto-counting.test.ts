@@ -107,6 +107,17 @@ describe('corrections in auto mode', () => {
     expect(app.getLastSet().reps).toBe(4);
   });
 
+  it('does not count a rep twice when the counter confirms it after +1', async () => {
+    const app = await startCurlSet();
+    const { head, tail } = splitCurls(3, 0);
+    app.motionSensor.replay(head);
+
+    await app.controller.correctReps(1);
+    app.motionSensor.replay(tail);
+
+    expect(app.getLastSet().reps).toBe(5);
+  });
+
   it('stores the corrected count on screen at End set', async () => {
     const app = await startCurlSet();
     app.motionSensor.replay(FIVE_CURLS);
