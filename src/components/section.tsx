@@ -6,7 +6,7 @@ import { Text } from './text';
 import { useTheme } from './theme';
 import { WatchItem } from './watch/watch-item';
 
-export function SectionTitle({ children }: { children: string }) {
+function SectionTitle({ children }: { children: string }) {
   const { isWatch } = useTheme();
   return (
     <WatchItem>

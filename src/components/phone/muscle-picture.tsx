@@ -1,8 +1,10 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Body from 'react-native-body-highlighter';
 
 import type { ExerciseId } from '../../domain/exercises';
+import type { WorkoutSet } from '../../domain/schemas';
+import { getExerciseIds } from '../../domain/workout-queries';
 import { layout } from '../layout';
 import { colors } from '../theme';
 import { BODY_PARTS, EXERCISE_MUSCLES, type Muscle } from './muscles';
@@ -19,16 +21,20 @@ function getPartColors(exerciseIds: ExerciseId[]) {
   return BODY_PARTS.map((part) => ({ slug: part, color: getColor(part) }));
 }
 
-/** The front and back of a body, with the muscles of `exerciseIds` highlighted. */
-export function MuscleMap({ exerciseIds, width }: { exerciseIds: ExerciseId[]; width: number }) {
-  const bodyProps = { data: getPartColors(exerciseIds), scale: width / 2 / BODY_WIDTH, border: 'none' };
+/** The front and back of a body, with the muscles of `sets` highlighted. */
+export const MuscleMap = memo(function MuscleMap({ sets, width }: { sets: WorkoutSet[]; width: number }) {
+  const bodyProps = {
+    data: getPartColors(getExerciseIds(sets)),
+    scale: width / 2 / BODY_WIDTH,
+    border: 'none',
+  };
   return (
     <View aria-hidden style={[layout.ignoreTouches, styles.map]}>
       <Body {...bodyProps} side="front" />
       <Body {...bodyProps} side="back" />
     </View>
   );
-}
+});
 
 interface MuscleThumbnailProps {
   exerciseId: ExerciseId;
@@ -39,6 +45,8 @@ export const MuscleThumbnail = memo(function MuscleThumbnail({
   exerciseId,
   size = 48,
 }: MuscleThumbnailProps) {
+  // The pictures are most of a list's render time, so they follow in an interruptible second render.
+  const isBodyRendered = useDeferredValue(true, false);
   const { crop } = EXERCISE_MUSCLES[exerciseId];
   const scale = size / crop.size;
   const position = { left: (size - BODY_WIDTH * scale) / 2, top: size / 2 - crop.centerY * scale };
@@ -50,13 +58,15 @@ export const MuscleThumbnail = memo(function MuscleThumbnail({
       style={[layout.ignoreTouches, styles.thumbnail, { width: size, height: size, borderRadius: size / 4 }]}
     >
       <View style={[styles.body, position]}>
-        <Body
-          data={getPartColors([exerciseId])}
-          side={crop.side}
-          scale={scale}
-          border="none"
-          hiddenParts={hiddenParts}
-        />
+        {isBodyRendered && (
+          <Body
+            data={getPartColors([exerciseId])}
+            side={crop.side}
+            scale={scale}
+            border="none"
+            hiddenParts={hiddenParts}
+          />
+        )}
       </View>
     </View>
   );

@@ -5,7 +5,7 @@ import type { ExerciseId } from '../../domain/exercises';
 export type Muscle = Slug;
 
 /** A square part of the body picture, which is 200 units wide and 400 high. */
-export interface BodyCrop {
+interface BodyCrop {
   side: 'front' | 'back';
   centerY: number;
   size: number;

@@ -52,7 +52,7 @@ export function EdgeButton({
         variant="action"
         color={color}
         fitWidth={width * 0.76}
-        style={(theme.isRound || hasMoreBelow) && styles.raisedLabel}
+        style={[theme.isRound && styles.roundLabel, hasMoreBelow && styles.labelAboveChevron]}
       >
         {label}
       </Text>
@@ -67,6 +67,7 @@ export function EdgeButton({
 
 const styles = StyleSheet.create({
   button: { alignSelf: 'center', alignItems: 'center' },
-  raisedLabel: { marginBottom: 7 },
-  moreBelow: { position: 'absolute', bottom: 2, opacity: 0.7 },
+  roundLabel: { marginBottom: 6 },
+  labelAboveChevron: { marginBottom: 12 },
+  moreBelow: { position: 'absolute', bottom: 3, opacity: 0.7 },
 });

@@ -17,9 +17,9 @@ export function ValueTile({ label, value, caption, width, height, onPress }: Val
     <Touchable
       label={label}
       onPress={onPress}
-      style={{ width, height, borderRadius: 24, backgroundColor: colors.row }}
+      style={{ width, height, paddingTop: 3, borderRadius: 24, backgroundColor: colors.row }}
     >
-      <Stat value={value} label={caption} size={Math.min(36, height * 0.44)} maxWidth={width - 14} />
+      <Stat value={value} label={caption} size={Math.min(36, height * 0.42)} maxWidth={width - 14} />
     </Touchable>
   );
 }

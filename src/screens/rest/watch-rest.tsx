@@ -25,7 +25,7 @@ function useRingShape(): RingShape {
   const { width, height, isRound } = useTheme();
   const path = isRound
     ? createArcPath({ center: width / 2, radius: width / 2 - 4, startDegrees: 228, sweepDegrees: 264 })
-    : createArchPath(width, height - RECTANGULAR_RING_GAP, 10, 36);
+    : createArchPath(width, height - RECTANGULAR_RING_GAP, 9, 34);
   return { ...path, width, height, strokeWidth: RING_WIDTH };
 }
 
@@ -33,7 +33,7 @@ export function WatchRest({ set, marker, actions, isAlertDenied, startedAtMs, en
   const { width, height, sizes, isRound } = useTheme();
   const nextWeight = useNextWeightControl(set.exerciseId);
   const setText = formatSet(set, nextWeight.unit);
-  const timerMargin = isRound ? width * 0.052 : 11;
+  const timerMargin = isRound ? width * 0.052 : 12;
   const buttonDiameter = Math.round(width * 0.185);
 
   const firstPage = (

@@ -1,9 +1,10 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../components/icon';
+import { layout } from '../../components/layout';
 import { ListRow } from '../../components/list-row';
-import { Text } from '../../components/text';
-import { useTheme } from '../../components/theme';
+import { Text, useFontSize } from '../../components/text';
+import { colors, useTheme } from '../../components/theme';
 import type { WorkoutSet } from '../../domain/schemas';
 import { formatSet, joinLabel } from '../shared/format';
 import { useDisplayUnit } from '../shared/runtime';
@@ -19,6 +20,7 @@ interface SetRowProps {
 
 export function SetRow({ set, setNumber, marker, onPress }: SetRowProps) {
   const { isWatch } = useTheme();
+  const discSize = Math.round(useFontSize('tag') * (isWatch ? 1.6 : 1.9));
   const title = formatSet(set, useDisplayUnit());
   const editedMarker = isWatch ? (
     <Icon name="edit" color="secondary" size={14} />
@@ -30,9 +32,21 @@ export function SetRow({ set, setNumber, marker, onPress }: SetRowProps) {
       title={title}
       label={joinLabel(`Set ${setNumber}`, title, marker?.text, set.edited && 'Edited')}
       leading={
-        <Text color="secondary" isTabular style={!isWatch && styles.phoneSetNumber}>
-          {setNumber}
-        </Text>
+        <View
+          style={[
+            layout.center,
+            styles.setNumber,
+            {
+              minWidth: discSize,
+              height: discSize,
+              backgroundColor: isWatch ? colors.selected : colors.control,
+            },
+          ]}
+        >
+          <Text variant="tag" color="secondary">
+            {setNumber}
+          </Text>
+        </View>
       }
       trailing={marker ? <SetMarkerBadge {...marker} /> : set.edited && editedMarker}
       onPress={onPress}
@@ -40,4 +54,4 @@ export function SetRow({ set, setNumber, marker, onPress }: SetRowProps) {
   );
 }
 
-const styles = StyleSheet.create({ phoneSetNumber: { minWidth: 20 } });
+const styles = StyleSheet.create({ setNumber: { paddingHorizontal: 3, borderRadius: 24 } });
