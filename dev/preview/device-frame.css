@@ -78,20 +78,24 @@
   outline: none;
 }
 
-.device :is(.camera, .home-indicator) {
+/* The camera and the home indicator, which occupy the safe-area insets. */
+.phone[data-has-home-button='false'] .screen::before,
+.phone[data-has-home-button='false'] .screen::after {
+  content: '';
+  z-index: 1;
   position: absolute;
   left: 50%;
   translate: -50%;
   border-radius: 999px;
   pointer-events: none;
 }
-.device .camera {
+.phone[data-has-home-button='false'] .screen::before {
   top: 11px;
   width: 112px;
   height: 30px;
   background: #0f1013;
 }
-.device .home-indicator {
+.phone[data-has-home-button='false'] .screen::after {
   bottom: 8px;
   width: 134px;
   height: 5px;

@@ -4,7 +4,7 @@ import { type PropsWithChildren, useEffect, useRef } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { useRecentStatementCount } from '../stand-ins/browser-databases';
-import { type Device, DEVICES } from './devices';
+import { DEVICES } from './devices';
 import { previewServices, useDeviceEvent } from './preview-services';
 import { usePreviewSettings } from './preview-settings';
 
@@ -16,17 +16,6 @@ function turnCrown(event: WheelEvent): void {
   // The browser must not scroll the list too. A wheel click is about 100 px, and a list row about 50 dp.
   event.preventDefault();
   previewServices.crown.emit({ deltaDp: event.deltaY / 2 });
-}
-
-/** Marks the safe-area insets, which the app must leave to the system. */
-function SystemBars({ insets }: Device) {
-  if (insets.bottom === 0) return null;
-  return (
-    <>
-      <div className="camera" />
-      <div className="home-indicator" />
-    </>
-  );
 }
 
 function DeviceEventBanner() {
@@ -72,7 +61,6 @@ export function DeviceFrame({ children }: PropsWithChildren) {
             style={{ width, height }}
           >
             {children}
-            <SystemBars {...device} />
           </section>
         </div>
       </div>

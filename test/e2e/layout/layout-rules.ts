@@ -43,34 +43,39 @@ function getSafeArea({ shape, width, height, insets }: Device): RoundedBox {
   return { left: 0, top: insets.top, right: width, bottom: height - insets.bottom, radius };
 }
 
-/**
- * Each word and icon must be fully visible in one of `views`, and so must each control as a whole. A control
- * taller than half the screen is read by scrolling, so only its words and icons count.
- */
-function* findClippedItems(views: MeasuredView[], device: Device) {
-  const safeArea = getSafeArea(device);
-  const isVisible = ({ box, clipBox }: DrawnItem) =>
-    isInsideShape(box, clipBox) && isInsideShape(box, safeArea);
-  const descriptions = new Map<string, string>();
-  const visibleIds = new Set<string>();
-
-  for (const { items } of views) {
-    const clippedControlIds = new Set(
-      items.filter((item) => !isVisible(item)).map(({ control }) => control?.id),
-    );
-    for (const item of items) {
-      const { control } = item;
-      if (control && control.height <= device.height / 2) {
-        descriptions.set(control.id, `The control "${control.name}"`);
-        if (!clippedControlIds.has(control.id)) visibleIds.add(control.id);
-      } else if (item.kind !== 'background') {
-        descriptions.set(item.id, item.description);
-        if (isVisible(item)) visibleIds.add(item.id);
-      }
+/** Items that must be visible together: a whole control, or else a single word or icon. */
+function groupItems({ items }: MeasuredView, device: Device) {
+  const groups = new Map<string, { description: string; items: DrawnItem[] }>();
+  for (const item of items) {
+    const { control } = item;
+    // A control taller than half the screen is read by scrolling, like plain text.
+    if (control && control.height <= device.height / 2) {
+      const earlierItems = groups.get(control.id)?.items ?? [];
+      groups.set(control.id, {
+        description: `The control "${control.name}"`,
+        items: [...earlierItems, item],
+      });
+    } else if (item.kind !== 'background') {
+      groups.set(item.id, { description: item.description, items: [item] });
     }
   }
-  for (const [id, description] of descriptions) {
-    if (!visibleIds.has(id)) yield `${description} is never fully visible`;
+  return groups;
+}
+
+function* findClippedItems(views: MeasuredView[], device: Device) {
+  const safeArea = getSafeArea(device);
+  const isFullyVisible = ({ box, clipBox }: DrawnItem) =>
+    isInsideShape(box, clipBox) && isInsideShape(box, safeArea);
+  const isPartlyVisible = ({ box, clipBox }: DrawnItem) => areOverlapping(box, clipBox);
+  const groupsByView = views.map((view) => groupItems(view, device));
+
+  for (const [id, { description }] of new Map(groupsByView.flatMap((groups) => [...groups]))) {
+    const measurements = groupsByView.flatMap((groups) => groups.get(id) ?? []);
+    if (measurements.some(({ items }) => items.every(isFullyVisible))) continue;
+    // A virtualised list unmounts rows that are off the screen. They are measured again under a new id.
+    const isVirtualisedRow =
+      measurements.length < views.length && !measurements.some(({ items }) => items.some(isPartlyVisible));
+    if (!isVirtualisedRow) yield `${description} is never fully visible`;
   }
 }
 
