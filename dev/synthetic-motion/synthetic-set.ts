@@ -22,6 +22,8 @@ export interface SyntheticSetOptions extends SensorOptions {
   rangeOfMotion?: number;
   /** A rest in the start position, after the rep numbered `afterRep` (from 1). */
   pause?: { afterRep: number; durationMs: number };
+  /** A hold at both ends of every rep, as in a heavy or paused lift. */
+  holdMs?: number;
   /** Factor on the duration of the last rep's lifting phase. */
   lastLiftSlowdown?: number;
 }
@@ -29,6 +31,8 @@ export interface SyntheticSetOptions extends SensorOptions {
 /** Lifting takes a little less of a rep than lowering. */
 const CONCENTRIC_SHARE = 0.45;
 const INTER_REP_HOLD_SHARE = 0.1;
+/** Faster reps merge into one oscillation, with no stop at either end. */
+const CONTINUOUS_BELOW_MS = 1500;
 const DURATION_VARIATION = 0.08;
 const RANGE_VARIATION = 0.04;
 
@@ -67,11 +71,15 @@ function createReps(options: SyntheticSetOptions): MotionSegment[][] {
     repDurationMs = 2400,
     rangeOfMotion = 1,
     pause,
+    holdMs = 0,
     lastLiftSlowdown = 1,
     seed = 1,
   } = options;
   const { getPose, isConcentricFirst } = EXERCISE_MODELS[options.exerciseId];
   const getRandom = createRandomGenerator(seed);
+  const isContinuous = repDurationMs < CONTINUOUS_BELOW_MS;
+  const getProgress = isContinuous ? getHarmonicProgress : getMinimumJerkProgress;
+  const holdShare = isContinuous ? 0 : INTER_REP_HOLD_SHARE;
 
   return Array.from({ length: repCount }, (_, index): MotionSegment[] => {
     const durationMs = repDurationMs * (1 + DURATION_VARIATION * getRandom());
@@ -79,20 +87,22 @@ function createReps(options: SyntheticSetOptions): MotionSegment[][] {
     const concentricMs = durationMs * CONCENTRIC_SHARE * (index === repCount - 1 ? lastLiftSlowdown : 1);
     const eccentricMs = durationMs * (1 - CONCENTRIC_SHARE);
     return [
-      createHold(
-        getPose(0),
-        pause?.afterRep === index ? pause.durationMs : durationMs * INTER_REP_HOLD_SHARE,
-      ),
+      createHold(getPose(0), pause?.afterRep === index ? pause.durationMs : holdMs + durationMs * holdShare),
       {
         durationMs: isConcentricFirst ? concentricMs : eccentricMs,
-        getPose: (fraction) => getPose(range * getMinimumJerkProgress(fraction)),
+        getPose: (fraction) => getPose(range * getProgress(fraction)),
       },
+      createHold(getPose(range), holdMs),
       {
         durationMs: isConcentricFirst ? eccentricMs : concentricMs,
-        getPose: (fraction) => getPose(range * (1 - getMinimumJerkProgress(fraction))),
+        getPose: (fraction) => getPose(range * (1 - getProgress(fraction))),
       },
     ];
   });
+}
+
+function getHarmonicProgress(fraction: number): number {
+  return (1 - Math.cos(Math.PI * fraction)) / 2;
 }
 
 function createRacking(exerciseId: ExerciseId): MotionSegment[] {

@@ -1,63 +1,69 @@
-import { getExercise, type ExerciseId } from '../domain/exercises';
-import type { Sensitivity } from '../domain/schemas';
-import { GRAVITY_M_PER_S2, type MotionSample } from './motion-sample';
+import type { ExerciseId } from '../domain/exercises';
+import { MAX_REPS, type Sensitivity } from '../domain/schemas';
+import { getMotionProfiles, THRESHOLD_SCALES } from './motion-profiles';
+import type { MotionSample } from './motion-sample';
+import { createRunTracker, selectBetterRun, type Run } from './run-tracker';
+import type { Stroke } from './stroke-detector';
+import { createStrokePipeline } from './stroke-pipeline';
 
 export interface RepCounter {
   /** `sample.t` is milliseconds since Start set. */
   addSample(sample: MotionSample): void;
   /** The live count. It never decreases. */
   getRepCount(): number;
-  /** The sample time at which each rep of the live count was completed, in ascending order. */
+  /**
+   * For each rep of the live count, in ascending order, the sample time at which its lift was completed.
+   * That precedes the sample that confirms the rep.
+   */
   getRepTimesMs(): number[];
-  /** The final count. It may drop racking from the live count, or add a last rep. */
+  /** The final count. It may drop stray motion from the live count, or add a last rep. */
   finishSet(): number;
 }
 
-const IGNORED_START_MS = 1000;
-const MAX_HALF_REP_MS = 2200;
-const THRESHOLD_SCALES: Record<Sensitivity, number> = { high: 0.6, normal: 1, low: 1.4 };
-const TILT_EXERCISES: ExerciseId[] = ['bicep-curl', 'lateral-raise', 'front-raise', 'seated-row'];
+/** The score, at normal sensitivity, above which a run is counted at all. */
+const MIN_FINAL_SCORE = 0.63;
+/** The live count cannot be taken back, so it needs more: one clean rep, or two similar ones. */
+const MIN_LIVE_SCORE = 1;
 
+/** Counts the reps of one set from wrist motion. docs/counting.md describes the stages. */
 export function createRepCounter(exerciseId: ExerciseId, sensitivity: Sensitivity): RepCounter {
-  const isAuto = getExercise(exerciseId).countMode === 'auto';
-  const threshold = 0.15 * THRESHOLD_SCALES[sensitivity];
-  const repTimesMs: number[] = [];
-  let previousMs = 0;
-  let baselineG: number | undefined;
-  let velocity = 0;
-  let outbound: { sign: number; timeMs: number } | undefined;
-  let previousSign = 0;
+  const thresholdScale = THRESHOLD_SCALES[sensitivity];
+  const repTimesMs = new Float64Array(MAX_REPS);
+  let liveCount = 0;
+  let liveScore = MIN_LIVE_SCORE * thresholdScale;
 
-  function updateVelocity({ ax, ay, az }: MotionSample, stepS: number): void {
-    const isTilt = TILT_EXERCISES.includes(exerciseId);
-    let valueG = Math.hypot(ax, ay, az);
-    if (isTilt || exerciseId === 'chest-press') valueG = ax;
-    if (exerciseId === 'pec-deck-fly') valueG = az;
-    baselineG ??= valueG;
-    baselineG += ((valueG - baselineG) * stepS) / (0.5 + stepS);
-    velocity = isTilt
-      ? 2 * (valueG - baselineG)
-      : (velocity + (valueG - baselineG) * GRAVITY_M_PER_S2 * stepS) / (1 + stepS / 0.5);
+  const channels = getMotionProfiles(exerciseId, sensitivity).map((profile) => {
+    const tracker = createRunTracker(profile);
+    const onStroke = (stroke: Stroke) => {
+      tracker.addStroke(stroke);
+      const run = tracker.getLiveRun();
+      if (run && run.score > liveScore) adoptLiveRun(run);
+    };
+    return { signal: profile, onStroke, tracker };
+  });
+  const pipeline = createStrokePipeline(channels);
+
+  function adoptLiveRun({ score, liftCount, liftDirection, recentStrokes }: Run): void {
+    liveScore = score;
+    if (liftCount < liveCount || liveCount === MAX_REPS) return;
+    // Newest first, each lift times its own rep and any unconfirmed ones before it, which older lifts then
+    // overwrite. Confirmed reps are timed again, because this run may replace one of stray motion.
+    const lifts = recentStrokes.filter((stroke) => stroke.direction === liftDirection);
+    lifts.forEach((lift, age) => {
+      const repIndex = liftCount - 1 - age;
+      repTimesMs.fill(lift.endMs, Math.min(repIndex, liveCount), repIndex + 1);
+    });
+    liveCount = Math.min(liftCount, MAX_REPS);
   }
 
   return {
-    addSample(sample) {
-      const { t } = sample;
-      if (!isAuto || !Number.isFinite(t + sample.ax + sample.ay + sample.az) || t <= previousMs) return;
-      updateVelocity(sample, Math.min(t - previousMs, 200) / 1000);
-      previousMs = t;
-      if (t < IGNORED_START_MS || Math.abs(velocity) < threshold || Math.sign(velocity) === previousSign)
-        return;
-      previousSign = Math.sign(velocity);
-      if (outbound && t - outbound.timeMs < MAX_HALF_REP_MS) {
-        repTimesMs.push(t);
-        outbound = undefined;
-      } else {
-        outbound = { sign: previousSign, timeMs: t };
-      }
+    addSample: pipeline.addSample,
+    getRepCount: () => liveCount,
+    getRepTimesMs: () => Array.from(repTimesMs.slice(0, liveCount).sort()),
+    finishSet() {
+      pipeline.flush();
+      const run = channels.map(({ tracker }) => tracker.getFinalRun()).reduce(selectBetterRun, undefined);
+      return run && run.score > MIN_FINAL_SCORE * thresholdScale ? Math.min(run.liftCount, MAX_REPS) : 0;
     },
-    getRepCount: () => repTimesMs.length,
-    getRepTimesMs: () => [...repTimesMs],
-    finishSet: () => repTimesMs.length,
   };
 }

@@ -1,0 +1,67 @@
+import { getLowPassGain } from './frame-filter';
+import { FRAME_S } from './resampler';
+import type { Vector } from './vector';
+import {
+  createVelocitySmoother,
+  type IntegrationModel,
+  type VelocityListener,
+  type VelocitySignal,
+} from './velocity-smoother';
+
+/** A way to derive one velocity from frames. Its unit is m/s, or g/s for the tilt. */
+export interface SignalDefinition {
+  createSignal(onVelocity: VelocityListener): VelocitySignal;
+  /** The speed that starts a stroke at normal sensitivity: just above the noise of a held weight. */
+  startSpeed: number;
+}
+
+/** The magnitude less 1 g is the vertical acceleration, however the watch is worn. */
+const VERTICAL_MODEL: IntegrationModel = {
+  getAccelerationG: (frame) => frame.magnitudeG,
+  getInitialBiasG: () => 1,
+  // A turning wrist adds centripetal acceleration to the magnitude.
+  getVelocityNoise: ({ rotation }) => 0.021 + 16 * rotation * rotation,
+  getBiasNoise: () => 0.0056,
+};
+
+/** Two passes of this filter precede the tilt's derivative, which amplifies noise. */
+const TILT_GAIN = getLowPassGain(1.9);
+
+/** Upward velocity of the wrist. */
+export const VERTICAL_SIGNAL: SignalDefinition = {
+  createSignal: (onVelocity) => createVelocitySmoother(VERTICAL_MODEL, onVelocity),
+  startSpeed: 0.037,
+};
+
+/** Rate of change of the acceleration along the forearm, which is mostly gravity. */
+export const TILT_SIGNAL: SignalDefinition = { createSignal: createTiltSignal, startSpeed: 0.23 };
+
+/** Velocity along an axis of the watch that stays level during the exercise. */
+export function defineHorizontalSignal(axis: keyof Vector): SignalDefinition {
+  const model: IntegrationModel = {
+    getAccelerationG: (frame) => frame[axis],
+    getInitialBiasG: (frame) => frame[axis],
+    getVelocityNoise: () => 0.072,
+    // A turning wrist changes the share of gravity on this axis.
+    getBiasNoise: ({ rotation }) => 0.039 + 1400 * rotation * rotation,
+  };
+  return { createSignal: (onVelocity) => createVelocitySmoother(model, onVelocity), startSpeed: 0.085 };
+}
+
+function createTiltSignal(onVelocity: VelocityListener): VelocitySignal {
+  let firstPassG: number | undefined;
+  let secondPassG: number | undefined;
+  return {
+    addFrame(frame) {
+      firstPassG ??= frame.x;
+      secondPassG ??= frame.x;
+      firstPassG += (frame.x - firstPassG) * TILT_GAIN;
+      const stepG = (firstPassG - secondPassG) * TILT_GAIN;
+      secondPassG += stepG;
+      onVelocity(stepG / FRAME_S, frame);
+    },
+    flush() {
+      // No frame is delayed.
+    },
+  };
+}
