@@ -1,0 +1,209 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
+
+import { createWorkout } from '../builders';
+import { createDailyWorkouts } from '../transfer/transfer-fixture';
+import {
+  createAppFixture,
+  createDetailFixture,
+  createRestFixture,
+  createSummaryFixture,
+  DISPLAYS,
+  PHONE,
+  WATCH,
+} from './app-fixture';
+import {
+  getButton,
+  getHeading,
+  listButtonLabels,
+  navigateBack,
+  pressButtons,
+  pressElement,
+  runAction,
+} from './interactions';
+
+/** 8 reps of Bench Press at 60 kg, a week before the default workout. */
+const EARLIER_WORKOUT = createWorkout({ id: 'earlier', startedAt: '2026-12-30T17:00:00.000Z' });
+const RECORD_WORKOUT = createWorkout({
+  sets: [
+    { weight: 70, reps: 6 },
+    { weight: 40, reps: 15 },
+  ],
+});
+
+describe.each(DISPLAYS)('on a $shape', (display) => {
+  describe('History', () => {
+    it('shows the date, duration, exercise count and set count of a workout', async () => {
+      const savedWorkouts = [createWorkout({ sets: [{}, {}, { exerciseId: 'squat' }] })];
+
+      await createAppFixture(display, { initialUrl: '/history', savedWorkouts });
+
+      expect(getButton(/^Wed 6 Jan.* 45 min.* 2 exercises · 3 sets$/)).toBeVisible();
+    });
+
+    it('dates a workout that started at 00:55 by the time zone in which it started', async () => {
+      await createAppFixture(display, {
+        initialUrl: '/history',
+        savedWorkouts: [createWorkout({ startedAt: '2027-01-05T22:55:00.000Z', utcOffsetMinutes: 120 })],
+        prepareServices: ({ clock }) => clock.setUtcOffsetMinutes(-480),
+      });
+
+      expect(getButton(/^Wed 6 Jan/)).toBeVisible();
+    });
+
+    it('shows a change that was made on Workout Detail after Back', async () => {
+      await createAppFixture(display, { initialUrl: '/history', savedWorkouts: [RECORD_WORKOUT] });
+      await pressButtons(/^Wed 6 Jan/, /^Set 1/, 'Delete set', ...(display === WATCH ? ['Done'] : []));
+
+      await navigateBack(display);
+
+      expect(getButton(/^Wed 6 Jan.* 1 set$/)).toBeVisible();
+    });
+
+    it('loads 20 more workouts, newest first, each time the end of the list is reached', async () => {
+      const savedWorkouts = createDailyWorkouts(45);
+      const expectedIds = savedWorkouts.map(({ id }) => id).reverse();
+      await createAppFixture(display, { initialUrl: '/history', savedWorkouts });
+      // Jest has no layout, so the virtualised list renders only its first rows.
+      const list = screen.UNSAFE_getByType(FlatList);
+      const listLoadedIds = () => list.props.data.map(list.props.keyExtractor);
+
+      for (const expectedCount of [20, 40, 45, 45]) {
+        expect(listLoadedIds()).toEqual(expectedIds.slice(0, expectedCount));
+        await runAction(() => fireEvent(list, 'endReached'));
+      }
+    });
+  });
+
+  describe('a record', () => {
+    const savedWorkouts = [EARLIER_WORKOUT];
+
+    it('is marked on Rest', async () => {
+      await createRestFixture(display, { savedWorkouts, sets: [{ weight: 62.5 }] });
+
+      expect(display === WATCH ? getButton(/, Record$/) : screen.getByText('Record')).toBeVisible();
+    });
+
+    it.each([
+      { screenName: 'Summary', createFixture: createSummaryFixture },
+      { screenName: 'Workout Detail', createFixture: createDetailFixture },
+    ])('is marked on $screenName, and a tie is not', async ({ createFixture }) => {
+      await createFixture(display, { savedWorkouts, sets: [{ reps: 8 }, { reps: 9 }] });
+
+      expect(listButtonLabels(/^Set \d/)).toEqual(['Set 1, 60 kg × 8', 'Set 2, 60 kg × 9, Record']);
+    });
+
+    it('is not marked in the first workout of an exercise', async () => {
+      await createSummaryFixture(display, { sets: [{ reps: 8 }, { reps: 9 }] });
+
+      expect(listButtonLabels(/^Set \d/)).toEqual(['Set 1, 60 kg × 8', 'Set 2, 60 kg × 9']);
+    });
+
+    it('loses its mark when the set is corrected', async () => {
+      await createDetailFixture(display, { savedWorkouts, sets: [{ reps: 9 }] });
+
+      await pressButtons(/Record$/, 'Decrease reps', 'Done');
+
+      expect(listButtonLabels(/^Set \d/)).toEqual(['Set 1, 60 kg × 8, Edited']);
+    });
+  });
+
+  describe('Progress', () => {
+    const savedWorkouts = [EARLIER_WORKOUT, RECORD_WORKOUT];
+    const initialUrl = '/progress/bench-press';
+
+    it('shows an empty state when no workout is saved', async () => {
+      await createAppFixture(display);
+
+      await pressButtons('Progress');
+
+      expect(getHeading('No records yet')).toBeVisible();
+    });
+
+    it('shows an empty state for an exercise that has no saved set', async () => {
+      await createAppFixture(display, { initialUrl });
+
+      expect(getHeading('No chart yet')).toBeVisible();
+    });
+
+    it('leads from the list of trained exercises to their three records', async () => {
+      await createAppFixture(display, { initialUrl: '/progress', savedWorkouts });
+
+      await pressButtons('Bench Press, Best: 70 kg × 6');
+
+      expect(screen.getByLabelText('Heaviest, 70 kg × 6')).toBeVisible();
+      expect(screen.getByLabelText('Estimated 1RM, 84 kg')).toBeVisible();
+      expect(screen.getByLabelText('Most reps, 40 kg × 15')).toBeVisible();
+    });
+
+    it('charts the top weight in the display unit', async () => {
+      await createAppFixture(display, { initialUrl, savedWorkouts, settings: { unit: 'lb' } });
+
+      expect(screen.getByRole('img')).toHaveAccessibleName(
+        'Top weight from 132.5 to 154.5 lb over 2 workouts',
+      );
+    });
+
+    it('switches the chart to the estimated maximum and the volume', async () => {
+      await createAppFixture(display, { initialUrl, savedWorkouts });
+      const selectMetric = (name: string) =>
+        pressElement(display === WATCH ? getButton(/^Chart/) : screen.getByRole('radio', { name }));
+
+      await selectMetric('Est. 1RM');
+      expect(screen.getByRole('img')).toHaveAccessibleName('Est. 1RM from 76 to 84 kg over 2 workouts');
+
+      await selectMetric('Volume');
+      expect(screen.getByRole('img')).toHaveAccessibleName('Volume from 480 to 1,020 kg over 2 workouts');
+    });
+
+    it('charts the reps of an exercise that has never had a weight', async () => {
+      await createAppFixture(display, {
+        initialUrl,
+        savedWorkouts: [createWorkout({ sets: [{ weight: null }] })],
+      });
+
+      expect(screen.getByRole('img')).toHaveAccessibleName(/^Most reps .*8 reps.* 1 workout$/);
+    });
+  });
+});
+
+describe('on a phone only', () => {
+  const savedWorkouts = [EARLIER_WORKOUT, RECORD_WORKOUT];
+
+  it('History charts the sets of each of the last 12 weeks', async () => {
+    await createAppFixture(PHONE, { initialUrl: '/history', savedWorkouts });
+
+    expect(screen.getByRole('img')).toHaveAccessibleName(/^Sets per week.*: (0, ){10}1, 2$/);
+  });
+
+  it('History marks the workouts that set a record', async () => {
+    await createAppFixture(PHONE, { initialUrl: '/history', savedWorkouts });
+
+    expect(listButtonLabels(/Record$/)).toEqual([expect.stringMatching(/^Wed 6 Jan/)]);
+  });
+
+  it('Progress shows the value and date of the point nearest to a touch', async () => {
+    await createAppFixture(PHONE, { initialUrl: '/progress/bench-press', savedWorkouts });
+
+    await runAction(() =>
+      fireEvent(screen.getByRole('img'), 'responderGrant', { nativeEvent: { locationX: 50 } }),
+    );
+
+    expect(screen.getByLabelText('60 kg')).toBeVisible();
+    expect(screen.getByText('Wed 30 Dec 2026')).toBeVisible();
+  });
+
+  it('Home marks the trained days of this week', async () => {
+    await createAppFixture(PHONE, { savedWorkouts });
+
+    expect(screen.getByLabelText(/, trained$/)).toHaveAccessibleName('Wednesday, trained');
+  });
+
+  it('Home changes its date at midnight', async () => {
+    const app = await createAppFixture(PHONE);
+
+    await app.advanceTime(7 * 60 * 60 * 1000);
+
+    expect(screen.getByText('Saturday 9 January')).toBeVisible();
+  });
+});

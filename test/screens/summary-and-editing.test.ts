@@ -1,0 +1,249 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  createActiveWorkout,
+  createAppFixture,
+  createDetailFixture,
+  createRestFixture,
+  createSummaryFixture,
+  DISPLAYS,
+  WATCH,
+} from './app-fixture';
+import {
+  doublePressButton,
+  getButton,
+  getHeading,
+  listButtonLabels,
+  navigateBack,
+  pressButtons,
+  queryButton,
+  typeText,
+} from './interactions';
+
+const HOUR_MS = 60 * 60 * 1000;
+
+describe.each(DISPLAYS)('on a $shape', (display) => {
+  describe('Summary', () => {
+    it('groups the sets of a superset by exercise', async () => {
+      await createSummaryFixture(display, {
+        sets: [{ reps: 10 }, { exerciseId: 'squat', weight: null }, { reps: 7 }],
+      });
+
+      expect(listButtonLabels(/^Set \d/)).toEqual(['Set 1, 60 kg × 10', 'Set 2, 60 kg × 7', 'Set 1, 8 reps']);
+    });
+
+    it('flags a zero-rep set, a sample gap and an edited set', async () => {
+      await createSummaryFixture(display, { sets: [{ reps: 0 }, { hasSampleGap: true }, { edited: true }] });
+
+      expect(listButtonLabels(/^Set \d/)).toEqual([
+        'Set 1, 60 kg × 0, No reps',
+        'Set 2, 60 kg × 8, Check reps',
+        'Set 3, 60 kg × 8, Edited',
+      ]);
+    });
+
+    it('converts units before summing the volume', async () => {
+      await createSummaryFixture(display, {
+        sets: [
+          { weight: 100, unit: 'kg', reps: 5 },
+          { weight: 100, unit: 'lb', reps: 5 },
+        ],
+      });
+
+      expect(screen.getByLabelText(/^727 kg/)).toBeVisible();
+    });
+
+    it('is reachable from Home', async () => {
+      const app = await createRestFixture(display, { initialUrl: '/' });
+
+      await pressButtons('Finish workout');
+
+      expect(app.getPathname()).toBe('/summary');
+    });
+
+    it('continues a workout that was finished by accident', async () => {
+      const app = await createRestFixture(display);
+
+      await pressButtons(/^Finish/, 'Continue workout', 'Next set');
+
+      expect(app.listStackRoutes()).toEqual(['index', 'active-set']);
+    });
+
+    it('returns to the workout on Back', async () => {
+      await createRestFixture(display);
+      await pressButtons(/^Finish/);
+
+      await navigateBack(display);
+
+      expect(getButton('Next set')).toBeVisible();
+    });
+
+    it('goes to Home at Save, which shows the date and set count of the workout', async () => {
+      const app = await createSummaryFixture(display, { sets: [{}, {}] });
+
+      await pressButtons('Save');
+
+      const getLastWorkout = display === WATCH ? screen.getByText : screen.getByLabelText;
+      expect(app.listStackRoutes()).toEqual(['index']);
+      expect(getLastWorkout(/Fri 8 Jan.* 2 sets$/)).toBeVisible();
+    });
+
+    it('saves one workout at a double press on Save', async () => {
+      const app = await createSummaryFixture(display);
+
+      await doublePressButton('Save');
+      await pressButtons('History');
+
+      expect(listButtonLabels(/^Fri 8 Jan/)).toHaveLength(1);
+      expect(app.toast.messages).toEqual(['Workout saved']);
+    });
+
+    it('keeps the workout when Discard is cancelled', async () => {
+      await createSummaryFixture(display);
+
+      await pressButtons('Discard', 'Cancel');
+
+      expect(getButton('Set 1, 60 kg × 8')).toBeVisible();
+    });
+
+    it('discards the workout after a confirmation that names the loss', async () => {
+      await createSummaryFixture(display, { sets: [{}, {}] });
+
+      await pressButtons('Discard');
+      expect(screen.getByText('Its 2 sets will be deleted.')).toBeVisible();
+
+      await pressButtons('Discard');
+      expect(getButton('Start workout')).toBeVisible();
+    });
+  });
+
+  describe('a forgotten workout', () => {
+    it('gets Save and Discard beside Resume on Home after three idle hours', async () => {
+      const app = await createAppFixture(display, { activeWorkout: createActiveWorkout() });
+
+      await app.runInBackground(2.75 * HOUR_MS);
+      expect(queryButton('Save')).toBeNull();
+
+      await app.runInBackground(0.25 * HOUR_MS);
+      expect(listButtonLabels(/^(Save|Discard|Resume)$/)).toHaveLength(3);
+    });
+
+    it('ends at its last set when it is saved the next day', async () => {
+      const activeWorkout = createActiveWorkout([{ endedAt: '2027-01-08T16:57:00.000Z' }]);
+      const app = await createAppFixture(display, { activeWorkout });
+      await app.runInBackground(12 * HOUR_MS);
+
+      await pressButtons('Save', 'History');
+
+      expect(getButton(/^Fri 8 Jan.* 7 min/)).toBeVisible();
+    });
+
+    it('is discarded from Home after a confirmation', async () => {
+      const app = await createAppFixture(display, { activeWorkout: createActiveWorkout() });
+      await app.runInBackground(12 * HOUR_MS);
+
+      await pressButtons('Discard', 'Discard');
+
+      expect(getButton('Start workout')).toBeVisible();
+    });
+  });
+
+  describe('Edit Set', () => {
+    it('clears the sample-gap flag at Done', async () => {
+      await createSummaryFixture(display, { sets: [{ hasSampleGap: true }] });
+
+      await pressButtons(/Check reps$/, 'Done');
+
+      expect(listButtonLabels(/^Set \d/)).toEqual(['Set 1, 60 kg × 8']);
+    });
+
+    it('keeps the sample-gap flag on Back', async () => {
+      await createSummaryFixture(display, { sets: [{ hasSampleGap: true }] });
+      await pressButtons(/Check reps$/);
+
+      await navigateBack(display);
+
+      expect(getButton(/Check reps$/)).toBeVisible();
+    });
+
+    it('changes the weight of a saved set', async () => {
+      await createDetailFixture(display);
+      await pressButtons(/^Set 1/);
+
+      await pressButtons(
+        ...(display === WATCH ? ['Weight, 60 kg', 'Decrease weight', 'Done'] : ['Decrease weight']),
+        'Done',
+      );
+
+      expect(getButton('Set 1, 57.5 kg × 8, Edited')).toBeVisible();
+    });
+
+    it('keeps the stored weight and unit when the reps of a converted set change', async () => {
+      const app = await createDetailFixture(display, { sets: [{ weight: 135, unit: 'lb' }] });
+
+      await pressButtons('Set 1, 61 kg × 8', 'Increase reps', 'Done');
+
+      expect(await app.readSavedWorkouts()).toMatchObject([{ sets: [{ reps: 9, weight: 135, unit: 'lb' }] }]);
+    });
+
+    it('stops at 200 reps', async () => {
+      await createDetailFixture(display, { sets: [{ reps: 199 }] });
+
+      await pressButtons(/^Set 1/, 'Increase reps');
+
+      expect(getButton('Increase reps')).toBeDisabled();
+    });
+
+    it('asks to delete the workout instead of its last saved set', async () => {
+      await createDetailFixture(display);
+
+      await pressButtons(/^Set 1/, 'Delete set');
+
+      expect(getHeading('Delete workout?')).toBeVisible();
+    });
+
+    it('withdraws Undo 8 s after a deletion', async () => {
+      const app = await createSummaryFixture(display);
+      await pressButtons(/^Set 1/, 'Delete set');
+
+      await app.advanceTime(8000);
+
+      expect(screen.queryByRole('button', { name: 'Undo', disabled: false })).toBeNull();
+    });
+  });
+
+  describe.each([
+    { screenName: 'Summary', createFixture: createSummaryFixture },
+    { screenName: 'Workout Detail', createFixture: createDetailFixture },
+  ])('editing from $screenName', ({ createFixture }) => {
+    const sets = [{ reps: 10 }, { reps: 7 }];
+    /** A watch stays on Edit Set after a deletion, to offer Undo there. */
+    const closingButtons = display === WATCH ? ['Done'] : [];
+
+    it('deletes a set', async () => {
+      await createFixture(display, { sets });
+
+      await pressButtons(/^Set 1/, 'Delete set', ...closingButtons);
+
+      expect(listButtonLabels(/^Set \d/)).toEqual(['Set 1, 60 kg × 7']);
+    });
+
+    it('restores a deleted set to its position at Undo', async () => {
+      await createFixture(display, { sets });
+
+      await pressButtons(/^Set 1/, 'Delete set', 'Undo', ...closingButtons);
+
+      expect(listButtonLabels(/^Set \d/)).toEqual(['Set 1, 60 kg × 10', 'Set 2, 60 kg × 7']);
+    });
+
+    it('keeps a typed note on Back', async () => {
+      await createFixture(display);
+      await pressButtons('Add a note');
+      await typeText('Note', 'A PR');
+
+      await navigateBack(display);
+
+      expect(getButton('Note, A PR')).toBeVisible();
+    });
+  });
+});
