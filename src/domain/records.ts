@@ -3,7 +3,7 @@ import type { WorkoutSet } from './schemas';
 import { getWeightKg, type Load } from './weights';
 
 /** Epley's formula overestimates on longer sets. */
-export const MAX_ONE_REP_MAX_REPS = 12;
+const MAX_ONE_REP_MAX_REPS = 12;
 
 /** Equal estimates, such as those of 100 kg × 3 and 82.5 kg × 10, can differ by floating-point error. */
 const MEASURE_TOLERANCE = 1e-9;

@@ -1,6 +1,6 @@
 import { MAX_WEIGHT, WEIGHT_RESOLUTION, type WeightUnit } from './schemas';
 
-export const POUNDS_PER_KILOGRAM = 2.20462;
+const POUNDS_PER_KILOGRAM = 2.20462;
 
 /** The smallest usual pair of plates. */
 export const PLATE_STEP: Record<WeightUnit, number> = { kg: 2.5, lb: 5 };

@@ -8,7 +8,7 @@ import { useTheme } from '../../components/theme';
 import { Touchable } from '../../components/touchable';
 import { getLocalStartTime } from '../../domain/local-time';
 import type { Workout } from '../../domain/schemas';
-import { getDurationMs, getExerciseIds } from '../../domain/workout-queries';
+import { getDurationMs } from '../../domain/workout-queries';
 import {
   formatCount,
   formatDate,
@@ -42,7 +42,7 @@ export function LastWorkoutCard({ workout, today }: { workout: Workout; today: D
             <Stat {...statProps} value={formatDuration(getDurationMs(workout))} label="duration" />
             <Stat {...statProps} value={formatNumber(workTotal.value)} label={workTotal.label} />
           </View>
-          <MuscleMap exerciseIds={getExerciseIds(workout.sets)} width={mapWidth} />
+          <MuscleMap sets={workout.sets} width={mapWidth} />
         </View>
       </Card>
     </Touchable>
