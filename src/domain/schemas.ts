@@ -32,11 +32,17 @@ const TextSchema = v.pipe(
 );
 const IdSchema = v.pipe(TextSchema, v.nonEmpty());
 
+const TIMESTAMP_PATTERN = /^\d{4}-(?:0[1-9]|1[0-2])-\d\dT(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
+
+/** `Date` rolls a day such as 30 February over. Comparing the day is faster than formatting the date. */
+function isTimestamp(text: string): boolean {
+  return TIMESTAMP_PATTERN.test(text) && new Date(text).getUTCDate() === Number(text.slice(8, 10));
+}
+
 /** Exactly the output of `Date.toISOString()`, so that text order equals time order. */
 const TimestampSchema = v.pipe(
   v.string(),
-  v.length('YYYY-MM-DDThh:mm:ss.sssZ'.length),
-  v.check((text) => new Date(text).toJSON() === text, 'Expected a UTC timestamp with milliseconds'),
+  v.check(isTimestamp, 'Expected a UTC timestamp with milliseconds'),
 );
 
 const WeightSchema = v.nullable(

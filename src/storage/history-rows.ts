@@ -39,9 +39,11 @@ export function parseSetRows(rows: SqlRow[]): WorkoutSet[] {
 
 /** Sends all `rows` as one JSON parameter, because each statement costs several calls into native code. */
 async function insertRows(database: SqlDatabase, table: string, columns: string[], rows: unknown[][]) {
+  // MATERIALIZED parses each row once, instead of once for each column.
   await database.getAllAsync(
     `INSERT INTO ${table} (${columns.map((column) => `"${column}"`).join(', ')})
-     SELECT ${columns.map((_, index) => `value ->> ${index}`).join(', ')} FROM json_each(?)`,
+     WITH parsedRows AS MATERIALIZED (SELECT jsonb(value) AS cells FROM json_each(?))
+     SELECT ${columns.map((_, index) => `cells ->> ${index}`).join(', ')} FROM parsedRows`,
     [JSON.stringify(rows)],
   );
 }

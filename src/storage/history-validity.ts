@@ -30,9 +30,10 @@ function isId(column: string): string {
   return `${column} <> '' AND ${hasNoNul(column)}`;
 }
 
-/** The modifier makes SQLite normalise a time such as 24:00, which then differs from the stored text. */
+/** `julianday` normalises a time such as 24:00, and `datetime` formats it faster than `strftime`. */
 function isTimestamp(column: string): string {
-  return `length(${column}) = 24 AND strftime('%Y-%m-%dT%H:%M:%fZ', ${column}, '+0 days') IS ${column}`;
+  const normalizedText = `replace(datetime(julianday(${column}), 'subsec'), ' ', 'T') || 'Z'`;
+  return `length(${column}) = 24 AND ${normalizedText} IS ${column}`;
 }
 
 function isNullOrTimestamp(column: string): string {
