@@ -8,7 +8,7 @@ type BackupErrorReason =
   | 'invalid-value'
   | 'duplicate-id';
 
-/** The picked file cannot be restored. Nothing has been written. */
+/** The picked or exported file cannot be restored. Nothing has been stored or shared. */
 export class BackupError extends Error {
   constructor(
     readonly reason: BackupErrorReason,

@@ -1,5 +1,12 @@
 import type { ExercisePreferences, Settings, Workout } from '../domain/schemas';
-import { BACKUP_FORMAT, BACKUP_VERSION, SET_FIELDS } from './backup-format';
+import { BackupError } from './backup-error';
+import {
+  BACKUP_FORMAT,
+  BACKUP_VERSION,
+  MAX_BACKUP_SIZE_BYTES,
+  MAX_BACKUP_SIZE_MB,
+  SET_FIELDS,
+} from './backup-format';
 import { exportHistory, type ExportReport, type ExportRequest } from './history-export';
 
 interface BackupRequest extends ExportRequest {
@@ -24,6 +31,22 @@ function formatWorkout({ sets, ...header }: Workout, workoutIndex: number): stri
   return separator + JSON.stringify({ ...header, sets: setRows });
 }
 
+async function* enforceSizeLimit(chunks: AsyncIterable<string>): AsyncGenerator<string> {
+  const encoder = new TextEncoder();
+  let sizeBytes = 0;
+  for await (const chunk of chunks) {
+    sizeBytes += encoder.encode(chunk).length;
+    if (sizeBytes > MAX_BACKUP_SIZE_BYTES) {
+      throw new BackupError(
+        'too-large',
+        `Your history is over the ${MAX_BACKUP_SIZE_MB} MB that a backup can hold. Export it as CSV to keep a copy.`,
+      );
+    }
+    yield chunk;
+  }
+}
+
+/** Rejects with BackupError, and shares nothing, if the file would be too large to restore. */
 export function exportBackup(request: BackupRequest): Promise<ExportReport> {
   return exportHistory(request, {
     baseName: 'workout-backup',
@@ -32,5 +55,6 @@ export function exportBackup(request: BackupRequest): Promise<ExportReport> {
     header: formatHeader(request),
     formatWorkout,
     footer: '\n]}\n',
+    checkChunks: enforceSizeLimit,
   });
 }

@@ -8,10 +8,8 @@ import {
 } from '../domain/schemas';
 import type { PickedFile } from '../services/file-sharing';
 import { BackupError } from './backup-error';
-import { BACKUP_FORMAT, BACKUP_VERSION, MAX_BACKUP_SIZE_MB } from './backup-format';
+import { BACKUP_FORMAT, BACKUP_VERSION, MAX_BACKUP_SIZE_BYTES, MAX_BACKUP_SIZE_MB } from './backup-format';
 import { parseRecord } from './backup-validation';
-
-const BYTES_PER_MB = 1_000_000;
 
 const SignatureSchema = v.looseObject({ format: v.literal(BACKUP_FORMAT) });
 const VersionSchema = v.object({ version: v.pipe(v.number(), v.integer(), v.minValue(1)) });
@@ -32,7 +30,7 @@ function createForeignFileError(): BackupError {
 }
 
 async function readText(file: PickedFile): Promise<string> {
-  if (file.sizeBytes > MAX_BACKUP_SIZE_MB * BYTES_PER_MB) {
+  if (file.sizeBytes > MAX_BACKUP_SIZE_BYTES) {
     throw new BackupError(
       'too-large',
       `This file is too large. A backup can be up to ${MAX_BACKUP_SIZE_MB} MB.`,
@@ -55,12 +53,12 @@ function hasBackupSignature(json: string): boolean {
 }
 
 function parseJson(text: string): unknown {
-  // `trim` also removes a byte-order mark, which `JSON.parse` rejects.
-  const json = text.trim();
-  if (json === '') throw new BackupError('empty', 'This file is empty. Copy or download the backup again.');
   try {
-    return JSON.parse(json);
+    // `JSON.parse` rejects a byte-order mark. Removing it with `trim` would copy the text of every file.
+    return JSON.parse(text.startsWith('\uFEFF') ? text.slice(1) : text);
   } catch (cause) {
+    const json = text.trim();
+    if (json === '') throw new BackupError('empty', 'This file is empty. Copy or download the backup again.');
     if (!hasBackupSignature(json)) throw createForeignFileError();
     throw new BackupError('truncated', 'This backup is cut short or damaged. Copy or download it again.', {
       cause,

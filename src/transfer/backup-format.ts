@@ -3,8 +3,12 @@ import type { WorkoutSet } from '../domain/schemas';
 export const BACKUP_FORMAT = 'watch-workout-counter-backup';
 export const BACKUP_VERSION = 1;
 
-/** A restore holds the whole file in memory. The limit leaves room for over 10,000 workouts of 20 sets. */
-export const MAX_BACKUP_SIZE_MB = 50;
+/**
+ * A restore holds the file's text and its parsed values in memory, over four times the file's size, and a
+ * phone kills an app that uses too much. The limit leaves room for over 20,000 workouts of 20 sets.
+ */
+export const MAX_BACKUP_SIZE_MB = 100;
+export const MAX_BACKUP_SIZE_BYTES = MAX_BACKUP_SIZE_MB * 1_000_000;
 
 /**
  * A set is written as an array of these fields, which halves the file. It has no `workoutId`, because it

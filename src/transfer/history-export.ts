@@ -27,6 +27,8 @@ interface ExportFormat {
   /** `workoutIndex` counts from 0 across the whole file. */
   formatWorkout(workout: Workout, workoutIndex: number): string;
   footer: string;
+  /** Wraps the file's chunks. If it throws, nothing is shared. */
+  checkChunks?(chunks: AsyncIterable<string>): AsyncIterable<string>;
 }
 
 async function* readPages(history: HistoryStore): AsyncGenerator<Workout[]> {
@@ -75,10 +77,11 @@ export async function exportHistory(
   }
 
   const localDate = getLocalTime(clock.getNowMs(), clock.getUtcOffsetMinutes()).format('YYYY-MM-DD');
+  const chunks = generateChunks();
   await fileSharing.shareFile({
     name: `${format.baseName}-${localDate}.${format.extension}`,
     mimeType: format.mimeType,
-    chunks: generateChunks(),
+    chunks: format.checkChunks?.(chunks) ?? chunks,
   });
   return report;
 }

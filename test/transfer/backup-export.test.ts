@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { exportBackup } from '../../src/transfer/backup-export';
-import { MAX_BACKUP_SIZE_MB } from '../../src/transfer/backup-format';
+import { MAX_BACKUP_SIZE_BYTES } from '../../src/transfer/backup-format';
 import { createWorkout } from '../builders';
 import { createBackupText, createDailyWorkouts, createTransferFixture } from './transfer-fixture';
 
@@ -67,7 +67,7 @@ it('rejects and shares nothing when a later page cannot be read', async () => {
   expect(fileSharing.sharedFiles).toEqual([]);
 });
 
-it('fits 10,000 workouts of 20 sets with the longest values into the size limit', async () => {
+it('fits 20,000 workouts of 20 sets with the longest values into the size limit', async () => {
   const longSet = {
     exerciseId: 'overhead-press',
     reps: 200,
@@ -85,5 +85,18 @@ it('fits 10,000 workouts of 20 sets with the longest values into the size limit'
 
   const bytesPerWorkout = Buffer.byteLength(await createBackupText(workouts)) / workouts.length;
 
-  expect(bytesPerWorkout * 10_000).toBeLessThan(MAX_BACKUP_SIZE_MB * 1_000_000);
+  expect(bytesPerWorkout * 20_000).toBeLessThan(MAX_BACKUP_SIZE_BYTES);
+});
+
+it('rejects and shares nothing when the encoded file would exceed the size limit', async () => {
+  const { fileSharing, history, shareBackup } = await createTransferFixture();
+  // Each character takes three bytes in UTF-8, so the file's character count stays below the limit.
+  const workout = createWorkout({ note: '重'.repeat(MAX_BACKUP_SIZE_BYTES / 3) });
+  jest.spyOn(history, 'listWorkouts').mockResolvedValue({ workouts: [workout], nextCursor: null });
+
+  await expect(shareBackup()).rejects.toMatchObject({
+    userMessage: 'Your history is over the 100 MB that a backup can hold. Export it as CSV to keep a copy.',
+  });
+
+  expect(fileSharing.sharedFiles).toEqual([]);
 });

@@ -137,9 +137,9 @@ describe('an unusable file', () => {
   it('is refused unread when it is over the size limit', async () => {
     const readText = jest.fn();
 
-    const message = await getErrorMessage('', { sizeBytes: 50_000_001, readText });
+    const message = await getErrorMessage('', { sizeBytes: 100_000_001, readText });
 
-    expect(message).toBe('This file is too large. A backup can be up to 50 MB.');
+    expect(message).toBe('This file is too large. A backup can be up to 100 MB.');
     expect(readText).not.toHaveBeenCalled();
   });
 
