@@ -5,7 +5,7 @@ body {
 /* Rules for elements are limited to `aside`, so that none reaches the app's own views. */
 .preview {
   display: grid;
-  grid-template: 100% / 332px minmax(520px, 720px) 332px;
+  grid-template: 100% / 332px minmax(460px, 720px) 332px;
   justify-content: safe center;
   width: 100%;
   height: 100%;
@@ -118,7 +118,7 @@ body {
     color: var(--inactive);
     cursor: default;
   }
-  button:has(progress) {
+  button:disabled:has(progress) {
     color: var(--text);
   }
   .destructive {
