@@ -1,6 +1,6 @@
 import './setup-environment';
 
-import { renderRouter } from 'expo-router/testing-library';
+import { getMockContext, renderRouter } from 'expo-router/testing-library';
 import type { PropsWithChildren } from 'react';
 
 import { createSyntheticSet } from '../../dev/synthetic-motion/synthetic-set';
@@ -20,6 +20,11 @@ export const WATCH = FAKE_DISPLAYS.roundWatch;
 export const DISPLAYS: Display[] = [PHONE, WATCH];
 
 const TAP_INTERVAL_MS = 1000;
+const ROUTES_DIRECTORY = './src/app';
+
+// Loading the routes at import keeps their compilation out of the first test's timeout.
+const requireRoute = getMockContext(ROUTES_DIRECTORY);
+for (const routePath of requireRoute.keys()) requireRoute(routePath);
 
 interface AppOptions {
   initialUrl?: string;
@@ -38,6 +43,7 @@ async function storeData(
   await history.insertWorkouts(savedWorkouts);
   await history.close();
 
+  // As in a workout logged on screen, the next set of each exercise repeats its last one.
   const preferences = (activeWorkout?.sets ?? []).map(
     ({ exerciseId, weight, unit, restSeconds, countMode }) => [
       exerciseId,
@@ -60,7 +66,7 @@ async function renderRoutes(services: FakeServices, initialUrl = '/') {
       <AppProviders services={services}>{children}</AppProviders>
     </RenderProfiler>
   );
-  const view = renderRouter('./src/app', { initialUrl, wrapper });
+  const view = renderRouter(ROUTES_DIRECTORY, { initialUrl, wrapper });
   await runAction();
   return view;
 }

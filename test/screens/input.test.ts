@@ -1,7 +1,17 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
-import { createAppFixture, createRestFixture, createSetFixture, DISPLAYS, PHONE, WATCH } from './app-fixture';
+import { estimateTextWidth } from '../../src/components/font-metrics';
+import { TARGET_SIZE } from '../../src/components/theme';
+import {
+  createAppFixture,
+  createDetailFixture,
+  createRestFixture,
+  createSetFixture,
+  DISPLAYS,
+  PHONE,
+  WATCH,
+} from './app-fixture';
 import { getButton, pressButtons, runAction, swipeRight, typeText } from './interactions';
 
 const WEIGHT_FIELD = 'Weight in kg';
@@ -111,6 +121,24 @@ it('reaches every 0.5 kg on a watch with the fine step', async () => {
   await pressButtons(/change step size/, 'Increase weight');
 
   expect(screen.getByText('60.5')).toBeVisible();
+});
+
+it('shrinks the longest weight on a watch to fit between its buttons', async () => {
+  await createWeightFixture(WATCH, { weight: 999.5, unit: 'lb' });
+
+  const { fontSize } = StyleSheet.flatten(screen.getByText('999.5').props.style);
+
+  expect(estimateTextWidth('999.5', fontSize)).toBeLessThan(WATCH.width - 2 * TARGET_SIZE);
+});
+
+it.each(DISPLAYS)('limits a note to 100 characters on a $shape, and shows its length', async (display) => {
+  await createDetailFixture(display);
+  await pressButtons('Add a note');
+
+  await typeText('Note', 'Ok');
+
+  expect(screen.getByLabelText('Note')).toHaveProp('maxLength', 100);
+  expect(screen.getByText('2 / 100')).toBeVisible();
 });
 
 describe('the crown', () => {

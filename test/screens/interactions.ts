@@ -49,7 +49,7 @@ export function listButtonLabels(pattern: RegExp): string[] {
 
 /** One tap for each name, on the first button that has it. */
 export async function pressButtons(...names: Name[]) {
-  for (const name of names) await pressElement(screen.getAllByRole('button', { name })[0]);
+  for (const name of names) await pressElement(screen.getAllByRole('button', { name })[0]!);
 }
 
 export async function pressElement(element: Parameters<typeof fireEvent.press>[0]) {
