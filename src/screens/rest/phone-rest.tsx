@@ -5,7 +5,9 @@ import { layout } from '../../components/layout';
 import { Notice } from '../../components/notice';
 import { useBarTitleWidth } from '../../components/phone/phone-frame';
 import { PhoneScreen } from '../../components/phone/phone-screen';
+import { RoundButton } from '../../components/round-button';
 import { Text } from '../../components/text';
+import { useTheme } from '../../components/theme';
 import { getExercise } from '../../domain/exercises';
 import { RepsCard } from '../edit-set/reps-card';
 import { formatSet } from '../shared/format';
@@ -18,8 +20,36 @@ import { SetMarkerBadge } from '../workout/set-marker';
 import { PhoneRestDial } from './phone-rest-dial';
 import { ALERT_DENIED_MESSAGE, type RestModel } from './use-rest';
 
+/** Under this height the timer's buttons move beside the dial, so that the whole screen still fits. */
+const FULL_TIMER_MIN_HEIGHT = 620;
+
+function FullTimer(model: RestModel) {
+  const { shorten, extend, finish } = model.actions;
+  return (
+    <View style={styles.timer}>
+      <PhoneRestDial {...model} />
+      <View style={[layout.row, layout.center]}>
+        {(model.isOver ? [finish] : [shorten, extend]).map((action) => (
+          <Button key={action.label} {...action} tone="neutral" style={styles.timerButton} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+function CompactTimer(model: RestModel) {
+  return (
+    <View style={[layout.centeredRow, styles.compactTimer]}>
+      <RoundButton {...model.actions.shorten} text="−15" isDisabled={model.isOver} />
+      <PhoneRestDial {...model} />
+      <RoundButton {...model.actions.extend} text="+15" isDisabled={model.isOver} />
+    </View>
+  );
+}
+
 export function PhoneRest(model: RestModel) {
   const { set, actions, isOver } = model;
+  const isShort = useTheme().height < FULL_TIMER_MIN_HEIGHT;
   const titleWidth = useBarTitleWidth();
   const controller = useController();
   const weightField = useWeightField(useNextWeightControl(set.exerciseId));
@@ -38,25 +68,13 @@ export function PhoneRest(model: RestModel) {
           </Text>
         </View>
       }
-      barAction={isOver ? undefined : { label: 'Finish', onPress: actions.finish.onPress }}
+      barAction={isOver && !isShort ? undefined : { label: 'Finish', onPress: actions.finish.onPress }}
       mainAction={isOver ? nextSetAction : actions.skip}
     >
       {model.isAlertDenied && (
         <Notice icon="alertsOff" message={ALERT_DENIED_MESSAGE} action={actions.openAlertSettings} />
       )}
-      <View style={styles.timer}>
-        <PhoneRestDial {...model} />
-        <View style={[layout.row, layout.center]}>
-          {isOver ? (
-            <Button {...actions.finish} tone="neutral" style={styles.timerButton} />
-          ) : (
-            <>
-              <Button {...actions.shorten} tone="neutral" style={styles.timerButton} />
-              <Button {...actions.extend} tone="neutral" style={styles.timerButton} />
-            </>
-          )}
-        </View>
-      </View>
+      {isShort ? <CompactTimer {...model} /> : <FullTimer {...model} />}
       <RepsCard
         title={`Set ${model.setNumber} done`}
         badge={model.marker && <SetMarkerBadge {...model.marker} />}
@@ -68,6 +86,7 @@ export function PhoneRest(model: RestModel) {
       <View style={[layout.centeredRow, styles.links]}>
         <Button {...actions.changeExercise} tone="plain" />
         <Button label="Edit set" icon="edit" tone="plain" onPress={() => openSetEditor(set)} />
+        {isOver && isShort && <Button {...actions.finish} tone="plain" />}
       </View>
     </PhoneScreen>
   );
@@ -75,6 +94,7 @@ export function PhoneRest(model: RestModel) {
 
 const styles = StyleSheet.create({
   timer: { flexGrow: 1, justifyContent: 'center', gap: 16 },
+  compactTimer: { flexGrow: 1, gap: 8 },
   timerButton: { paddingHorizontal: 30 },
   links: { flexWrap: 'wrap', marginBottom: -12 },
 });

@@ -1,9 +1,11 @@
 import { useIsFocused } from 'expo-router';
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { DoublePressGuard } from '../../components/double-press-guard';
-import { useAnnouncement } from '../../components/hooks/use-announcement';
 import { useTheme } from '../../components/theme';
 import type { Workout, WorkoutSet } from '../../domain/schemas';
+import { useServices } from '../../services/services-context';
 import { ResumeRedirect } from '../root/entry-redirects';
 import { useWorkoutState } from '../shared/runtime';
 import { useRetainedValue } from '../shared/use-retained-value';
@@ -12,11 +14,26 @@ import { useRest } from './use-rest';
 import { WatchRest } from './watch-rest';
 import { WatchRestOver } from './watch-rest-over';
 
+/** Finish also ends the rest. By this time its navigation has taken the focus, which cancels the announcement. */
+const ANNOUNCEMENT_DELAY_MS = 300;
+
+function useRestOverAnnouncement(isOver: boolean) {
+  const { clock } = useServices();
+  const isDue = useIsFocused() && isOver;
+  useEffect(() => {
+    if (!isDue) return undefined;
+    return clock.setTimeout(
+      () => AccessibilityInfo.announceForAccessibility('Rest over'),
+      ANNOUNCEMENT_DELAY_MS,
+    );
+  }, [clock, isDue]);
+}
+
 function Rest({ workout, set }: { workout: Workout; set: WorkoutSet }) {
   const { isWatch } = useTheme();
   const model = useRest(workout, set);
   const WatchView = model.isOver ? WatchRestOver : WatchRest;
-  useAnnouncement(useIsFocused() && model.isOver ? 'Rest over' : null);
+  useRestOverAnnouncement(model.isOver);
   return (
     <>
       {isWatch ? <WatchView {...model} /> : <PhoneRest {...model} />}

@@ -19,7 +19,7 @@ import { useSetSetup } from './use-set-setup';
 export function WatchSetSetup({ exerciseId }: { exerciseId: ExerciseId }) {
   const { exercise, lastTimeSets, weight, restTime, countMode, ...model } = useSetSetup(exerciseId);
   const { width, height } = useTheme();
-  const tileSize = { width: width * 0.43, height: height * 0.35 };
+  const tileSize = { width: width * 0.42, height: height * 0.35 };
   const mode = COUNT_MODE_OPTIONS[countMode];
   const isTapOnly = exercise.countMode === 'tap';
 
