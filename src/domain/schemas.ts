@@ -32,11 +32,14 @@ const TextSchema = v.pipe(
 );
 const IdSchema = v.pipe(TextSchema, v.nonEmpty());
 
-const TIMESTAMP_PATTERN = /^\d{4}-(?:0[1-9]|1[0-2])-\d\dT(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
+const TIMESTAMP_PATTERN =
+  /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[1-3]\d)T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
+const MIN_DAYS_PER_MONTH = 28;
 
-/** `Date` rolls a day such as 30 February over. Comparing the day is faster than formatting the date. */
+/** `Date` is slow, so it checks only the days that a month may lack. It rolls 30 February over into March. */
 function isTimestamp(text: string): boolean {
-  return TIMESTAMP_PATTERN.test(text) && new Date(text).getUTCDate() === Number(text.slice(8, 10));
+  const day = Number(text.slice('YYYY-MM-'.length, 'YYYY-MM-DD'.length));
+  return TIMESTAMP_PATTERN.test(text) && (day <= MIN_DAYS_PER_MONTH || new Date(text).getUTCDate() === day);
 }
 
 /** Exactly the output of `Date.toISOString()`, so that text order equals time order. */
