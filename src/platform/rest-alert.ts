@@ -4,7 +4,7 @@ import type { Clock } from '../services/clock';
 import type { RestAlert, RestAlertRequest } from '../services/rest-alert';
 import type { AppStatus } from '../services/services';
 import type { Subscribable } from '../services/subscription';
-import { createTaskQueue } from '../storage/task-queue';
+import { createTaskQueue } from '../services/task-queue';
 
 /** How one operating system delivers the alert. */
 export interface AlertDriver {

@@ -1,6 +1,6 @@
 import type { DatabaseName, Databases, SqlDatabase } from '../services/databases';
+import { createTaskQueue, type EnqueueTask, type Task } from '../services/task-queue';
 import { DatabaseError } from './database-error';
-import { createTaskQueue, type EnqueueTask, type Task } from './task-queue';
 
 /** The texts of SQLITE_CORRUPT and SQLITE_NOTADB. expo-sqlite's errors carry no result code. */
 const CORRUPTION_MESSAGE = /disk image is malformed|malformed database schema|file is not a database/;

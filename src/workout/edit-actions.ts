@@ -2,7 +2,7 @@ import { propagateLoadCorrection } from '../domain/preferences';
 import type { Workout, WorkoutSet } from '../domain/schemas';
 import { validateWorkoutEdit, type WorkoutEdit } from '../domain/workout-edits';
 import { getEndedSets } from '../domain/workout-queries';
-import { createTaskQueue } from '../storage/task-queue';
+import { createTaskQueue } from '../services/task-queue';
 import type { ControllerContext } from './controller-context';
 import type { WorkoutController } from './workout-controller';
 import type { WorkoutDispatcher } from './workout-dispatcher';

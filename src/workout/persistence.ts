@@ -1,9 +1,9 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { Services } from '../services/services';
+import { createTaskQueue } from '../services/task-queue';
 import type { CurrentState, CurrentStateStore } from '../storage/current-state-store';
 import { DatabaseError } from '../storage/database-error';
-import { createTaskQueue } from '../storage/task-queue';
 import type { WorkoutState } from './workout-controller';
 import { createWriteFailureReporter, type WriteCause } from './write-failure-reporter';
 
