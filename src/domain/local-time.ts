@@ -1,6 +1,8 @@
 import dayjs, { type Dayjs } from 'dayjs';
 import utcPlugin from 'dayjs/plugin/utc';
 
+import { MINUTE_MS } from './durations';
+
 dayjs.extend(utcPlugin);
 
 /** A moment, with the UTC offset that applied where it happened. */
@@ -14,7 +16,7 @@ export interface LocalStart {
  * `utcOffset()` goes through the device's time zone and is an hour off around its daylight-saving changes.
  */
 export function getLocalTime(timeMs: number, utcOffsetMinutes: number): Dayjs {
-  return dayjs.utc(timeMs + utcOffsetMinutes * 60_000);
+  return dayjs.utc(timeMs + utcOffsetMinutes * MINUTE_MS);
 }
 
 export function getLocalStartTime({ startedAt, utcOffsetMinutes }: LocalStart): Dayjs {

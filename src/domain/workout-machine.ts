@@ -1,6 +1,7 @@
 import { match } from 'ts-pattern';
 
 import { alignWithClock } from './clock-alignment';
+import { HOUR_MS, SECOND_MS } from './durations';
 import { getRemainingRestMs } from './rest';
 import type { ExercisePreference, Workout, WorkoutSet } from './schemas';
 import { applySetEvent, clampRepCount, type SetEvent } from './set-machine';
@@ -9,7 +10,7 @@ import { applyWorkoutEdit, updateSet, type WorkoutEdit } from './workout-edits';
 import { getEndedSets, getLastActivityMs, getRunningSet } from './workout-queries';
 
 /** A longer time without activity is left out of the duration of a set or a workout. */
-const MAX_IDLE_MS = 60 * 60 * 1000;
+const MAX_IDLE_MS = HOUR_MS;
 
 const NO_REST = { restStartedAt: null, restEndsAt: null };
 
@@ -88,7 +89,7 @@ function endSet(workout: Workout, repCount: number | undefined, nowMs: number): 
   return {
     ...updateSet(workout, set.id, { reps, endedAt: getEndTimestamp(workout, nowMs) }),
     restStartedAt: formatTimestamp(nowMs),
-    restEndsAt: formatTimestamp(nowMs + set.restSeconds * 1000),
+    restEndsAt: formatTimestamp(nowMs + set.restSeconds * SECOND_MS),
   };
 }
 
@@ -131,7 +132,7 @@ export function applyWorkoutEvent(workout: Workout, event: WorkoutEvent, nowMs: 
   return match(event)
     .with({ type: 'startSet' }, (startEvent) => startSet(workout, startEvent, nowMs))
     .with({ type: 'endSet' }, ({ repCount }) => endSet(workout, repCount, nowMs))
-    .with({ type: 'adjustRest' }, ({ deltaSeconds }) => adjustRest(workout, deltaSeconds * 1000, nowMs))
+    .with({ type: 'adjustRest' }, ({ deltaSeconds }) => adjustRest(workout, deltaSeconds * SECOND_MS, nowMs))
     .with({ type: 'skipRest' }, () => skipRest(workout, nowMs))
     .with({ type: 'finish' }, ({ repCount }) => skipRest(endSet(workout, repCount, nowMs), nowMs))
     .with({ type: 'edit' }, ({ edit }) => editWorkout(workout, edit))

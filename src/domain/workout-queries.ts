@@ -1,8 +1,9 @@
+import { HOUR_MS } from './durations';
 import { type BodyArea, type ExerciseId, getExercise } from './exercises';
 import type { Workout, WorkoutSet } from './schemas';
 import { getWeightKg } from './weights';
 
-const FORGOTTEN_AFTER_MS = 3 * 60 * 60 * 1000;
+const FORGOTTEN_AFTER_MS = 3 * HOUR_MS;
 
 export function getRunningSet(workout: Workout | null): WorkoutSet | undefined {
   return workout?.sets.find((set) => set.endedAt === null);

@@ -1,4 +1,4 @@
-import { createArchPath, createArcPath } from '../../src/components/arc';
+import { createOpenRectanglePath, createArcPath } from '../../src/components/arc';
 
 describe('createArcPath', () => {
   it('draws a full circle as two halves, clockwise from 12 o’clock', () => {
@@ -14,12 +14,12 @@ describe('createArcPath', () => {
   });
 });
 
-describe('createArchPath', () => {
+describe('createOpenRectanglePath', () => {
   it('measures three sides when the corners are square', () => {
-    expect(createArchPath(120, 70, 10, 0).length).toBe(50 + 100 + 50);
+    expect(createOpenRectanglePath(120, 70, 10, 0).length).toBe(50 + 100 + 50);
   });
 
   it('measures a half circle when the corners leave no straight part', () => {
-    expect(createArchPath(120, 70, 10, 50).length).toBeCloseTo(Math.PI * 50);
+    expect(createOpenRectanglePath(120, 70, 10, 50).length).toBeCloseTo(Math.PI * 50);
   });
 });

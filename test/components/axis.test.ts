@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
 import { getTimeTicks, getValueTicks } from '../../src/components/charts/axis';
+import { DAY_MS } from '../../src/domain/durations';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const INTERVAL_COUNT = 4;
 
 describe('getValueTicks', () => {

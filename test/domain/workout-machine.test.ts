@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { HOUR_MS } from '../../src/domain/durations';
 import { getPreference } from '../../src/domain/preferences';
 import { formatTimestamp } from '../../src/domain/timestamps';
 import { applyWorkoutEvent, createSavedWorkout, recoverWorkout } from '../../src/domain/workout-machine';
@@ -7,7 +8,6 @@ import { getDurationMs } from '../../src/domain/workout-queries';
 import { createSet, createWorkout } from '../builders';
 import { PROPERTY_OPTIONS } from './arbitraries';
 
-const HOUR_MS = 3_600_000;
 const START_MS = Date.parse('2027-01-08T17:00:00.000Z');
 const NOW_MS = START_MS + 10 * 60_000;
 const START_SET = {

@@ -6,6 +6,7 @@ import { Linking, Vibration } from 'react-native';
 import { createAlertDriver } from '../../src/platform/alert-driver.ios';
 import { createFakeClock } from '../fakes/fake-clock';
 import { createFakeEmitter } from '../fakes/fake-emitter';
+import { flushPromises } from '../flush-promises';
 
 jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
 jest.mock('expo-notifications', () =>
@@ -17,7 +18,6 @@ jest.mock('expo-notifications', () =>
 
 const notifications = jest.mocked(Notifications);
 const request = { endsAtMs: 30_500, haptics: true, sound: true };
-const flushPromises = () => new Promise(process.nextTick);
 
 beforeEach(() => {
   jest.clearAllMocks();

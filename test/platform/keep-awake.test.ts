@@ -1,11 +1,11 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 import { deviceKeepAwake } from '../../src/platform/keep-awake';
+import { flushPromises } from '../flush-promises';
 
 jest.mock('expo-keep-awake');
 
 const activeTags = new Set();
-const flushPromises = () => new Promise(process.nextTick);
 
 beforeEach(() => {
   activeTags.clear();

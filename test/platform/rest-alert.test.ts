@@ -3,6 +3,7 @@ import { Linking } from 'react-native';
 
 import { type AlertDriver, createRestAlert } from '../../src/platform/rest-alert';
 import { createFakeClock } from '../fakes/fake-clock';
+import { flushPromises } from '../flush-promises';
 
 function createFixture(permissionStatus = 'granted') {
   const clock = createFakeClock(0);
@@ -63,7 +64,7 @@ describe('cancel', () => {
     const { driver, restAlert } = createFixture();
     const completedCalls = [];
     driver.startAlert.mockImplementation(async () => {
-      await new Promise(process.nextTick);
+      await flushPromises();
       completedCalls.push('start');
     });
     driver.stopAlert.mockImplementation(async () => void completedCalls.push('stop'));

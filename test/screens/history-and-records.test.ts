@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 
+import { HOUR_MS } from '../../src/domain/durations';
 import { createWorkout } from '../builders';
 import { createDailyWorkouts } from '../transfer/transfer-fixture';
 import {
@@ -202,7 +203,7 @@ describe('on a phone only', () => {
   it('Home changes its date at midnight', async () => {
     const app = await createAppFixture(PHONE);
 
-    await app.advanceTime(7 * 60 * 60 * 1000);
+    await app.advanceTime(7 * HOUR_MS);
 
     expect(screen.getByText('Saturday 9 January')).toBeVisible();
   });

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { HOUR_MS } from '../../src/domain/durations';
 import {
   createActiveWorkout,
   createAppFixture,
@@ -18,8 +19,6 @@ import {
   openLink,
   pressButtons,
 } from './interactions';
-
-const HOUR_MS = 60 * 60 * 1000;
 
 describe.each(DISPLAYS)('on a $shape', (display) => {
   describe('Rest', () => {

@@ -1,8 +1,10 @@
 import { createSyntheticWalk } from '../../dev/synthetic-motion/synthetic-idle';
 import { createSyntheticSet } from '../../dev/synthetic-motion/synthetic-set';
 import { createRepCounter } from '../../src/counting/rep-counter';
+import { SECOND_MS } from '../../src/domain/durations';
 import { getTotalReps } from '../../src/domain/workout-queries';
-import { createWorkoutFixture, flushPromises, SECOND_MS } from './workout-fixture';
+import { flushPromises } from '../flush-promises';
+import { createWorkoutFixture } from './workout-fixture';
 
 const FIVE_CURLS = createSyntheticSet({ exerciseId: 'bicep-curl', repCount: 5 });
 

@@ -1,11 +1,6 @@
+import { HOUR_MS, SECOND_MS } from '../../src/domain/durations';
 import { getDurationMs } from '../../src/domain/workout-queries';
-import {
-  createRestFixture,
-  createWorkoutFixture,
-  HOUR_MS,
-  SECOND_MS,
-  TAP_INTERVAL_MS,
-} from './workout-fixture';
+import { createRestFixture, createWorkoutFixture, TAP_INTERVAL_MS } from './workout-fixture';
 
 describe('a system clock that is set back', () => {
   it('does not lengthen the rest', async () => {

@@ -1,7 +1,8 @@
 import { ValiError } from 'valibot';
 
+import { MINUTE_MS, SECOND_MS } from '../../src/domain/durations';
 import { createWorkout } from '../builders';
-import { createRestFixture, createWorkoutFixture, MINUTE_MS, SECOND_MS } from './workout-fixture';
+import { createRestFixture, createWorkoutFixture } from './workout-fixture';
 
 async function createHistoryFixture(sets = [{ reps: 8 }, { reps: 7 }]) {
   const app = await createWorkoutFixture();

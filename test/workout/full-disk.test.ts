@@ -1,6 +1,8 @@
+import { MINUTE_MS } from '../../src/domain/durations';
 import { STORAGE_FULL_MESSAGE } from '../../src/workout/workout-controller';
 import { createWorkout } from '../builders';
-import { createRestFixture, flushPromises, MINUTE_MS } from './workout-fixture';
+import { flushPromises } from '../flush-promises';
+import { createRestFixture } from './workout-fixture';
 
 const SAVED_WORKOUT = createWorkout({ sets: [{ reps: 8 }, { reps: 7 }] });
 

@@ -1,11 +1,7 @@
 import { createSyntheticSet } from '../../dev/synthetic-motion/synthetic-set';
-import {
-  createRestFixture,
-  createWorkoutFixture,
-  flushPromises,
-  MINUTE_MS,
-  SECOND_MS,
-} from './workout-fixture';
+import { MINUTE_MS, SECOND_MS } from '../../src/domain/durations';
+import { flushPromises } from '../flush-promises';
+import { createRestFixture, createWorkoutFixture } from './workout-fixture';
 
 async function killDuringSet() {
   const app = await createRestFixture();

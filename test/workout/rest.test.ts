@@ -1,8 +1,9 @@
 import { mock } from 'jest-mock-extended';
 
+import { MINUTE_MS, SECOND_MS } from '../../src/domain/durations';
 import { getRestEndsAtMs } from '../../src/domain/rest';
 import type { RestAlert } from '../../src/services/rest-alert';
-import { createRestFixture, createWorkoutFixture, MINUTE_MS, SECOND_MS } from './workout-fixture';
+import { createRestFixture, createWorkoutFixture } from './workout-fixture';
 
 describe('the rest timer', () => {
   it('has 30 s left after being suspended for 60 s of 90 s', async () => {

@@ -1,5 +1,6 @@
+import { DAY_MS, MINUTE_MS } from '../../src/domain/durations';
 import { getDurationMs } from '../../src/domain/workout-queries';
-import { createWorkoutFixture, DAY_MS, MINUTE_MS, TAP_INTERVAL_MS } from './workout-fixture';
+import { createWorkoutFixture, TAP_INTERVAL_MS } from './workout-fixture';
 
 describe('Save', () => {
   it('moves the workout to history with its sets', async () => {

@@ -1,7 +1,8 @@
 import { mock } from 'jest-mock-extended';
 
+import { MINUTE_MS, SECOND_MS } from '../../src/domain/durations';
 import type { MotionSensor } from '../../src/services/motion-sensor';
-import { createWorkoutFixture, MINUTE_MS, SECOND_MS } from './workout-fixture';
+import { createWorkoutFixture } from './workout-fixture';
 
 const AUTO_MODE = { countMode: 'auto', isSensorUnavailable: false };
 const TAP_FALLBACK = { countMode: 'tap', isSensorUnavailable: true };

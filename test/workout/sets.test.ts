@@ -1,6 +1,7 @@
+import { DAY_MS, MINUTE_MS } from '../../src/domain/durations';
 import { getLocalStartTime } from '../../src/domain/local-time';
 import { getDurationMs } from '../../src/domain/workout-queries';
-import { createWorkoutFixture, DAY_MS, MINUTE_MS, TAP_INTERVAL_MS } from './workout-fixture';
+import { createWorkoutFixture, TAP_INTERVAL_MS } from './workout-fixture';
 
 describe('starting and ending sets', () => {
   it('keeps the active workout when Start workout is pressed again', async () => {

@@ -1,8 +1,10 @@
 import { mock } from 'jest-mock-extended';
 
+import { SECOND_MS } from '../../src/domain/durations';
 import { MAX_REPS } from '../../src/domain/schemas';
 import type { Services } from '../../src/services/services';
-import { createWorkoutFixture, flushPromises, SECOND_MS } from './workout-fixture';
+import { flushPromises } from '../flush-promises';
+import { createWorkoutFixture } from './workout-fixture';
 
 async function startTapSet() {
   const app = await createWorkoutFixture();

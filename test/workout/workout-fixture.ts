@@ -1,19 +1,12 @@
+import { SECOND_MS } from '../../src/domain/durations';
 import type { ExerciseId } from '../../src/domain/exercises';
 import { getRemainingSeconds, getRestEndsAtMs } from '../../src/domain/rest';
 import type { Services } from '../../src/services/services';
 import { launchApp } from '../../src/workout/launch-app';
 import { createFakeServices } from '../fakes/fake-services';
+import { flushPromises } from '../flush-promises';
 
-export const SECOND_MS = 1000;
-export const MINUTE_MS = 60 * SECOND_MS;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
 export const TAP_INTERVAL_MS = 2 * SECOND_MS;
-
-/** Lets pending promises settle, such as the write of a counted rep. The fakes use no real timer. */
-export function flushPromises() {
-  return new Promise((resolve) => setImmediate(resolve));
-}
 
 /** A launched app on real SQLite, with its fake services. */
 export async function createWorkoutFixture(serviceOverrides: Partial<Services> = {}) {

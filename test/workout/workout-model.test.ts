@@ -1,7 +1,9 @@
 import * as fc from 'fast-check';
 
+import { DAY_MS, HOUR_MS, SECOND_MS } from '../../src/domain/durations';
 import { getEndedSets, getRunningSet } from '../../src/domain/workout-queries';
-import { createWorkoutFixture, DAY_MS, flushPromises, HOUR_MS, SECOND_MS } from './workout-fixture';
+import { flushPromises } from '../flush-promises';
+import { createWorkoutFixture } from './workout-fixture';
 import {
   cancelRest,
   createRestModel,
