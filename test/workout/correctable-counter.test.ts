@@ -1,10 +1,10 @@
 import { createCorrectableCounter } from '../../src/workout/correctable-counter';
 
-/** `confirmations` maps a sample time to the completion times of the reps that this sample confirms. */
-function createScriptedCounter(confirmations, finalRepCount = 0) {
-  const repTimesMs = [];
+/** `repTimesBySampleTime` maps a sample time to the times of all counted reps after that sample. */
+function createScriptedCounter(repTimesBySampleTime, finalRepCount = 0) {
+  let repTimesMs = [];
   const counter = createCorrectableCounter({
-    addSample: ({ t }) => repTimesMs.push(...(confirmations[t] ?? [])),
+    addSample: ({ t }) => (repTimesMs = repTimesBySampleTime[t] ?? repTimesMs),
     getRepCount: () => repTimesMs.length,
     getRepTimesMs: () => repTimesMs,
     finishSet: () => finalRepCount,
@@ -26,13 +26,22 @@ it('adds only the later of two reps that are confirmed together around a correct
 });
 
 it('counts from the latest correction', () => {
-  const counter = createScriptedCounter({ 3000: [3000], 6000: [6000] });
+  const counter = createScriptedCounter({ 3000: [3000], 6000: [3000, 6000] });
   counter.correctCount(4);
   counter.addSampleAt(3000);
 
   counter.correctCount(9);
 
   expect(counter.addSampleAt(6000)).toBe(10);
+});
+
+it('counts a rep that replaces stray motion, which a correction has already removed', () => {
+  const counter = createScriptedCounter({ 2000: [2000], 6000: [5500] });
+  counter.addSampleAt(2000);
+
+  counter.correctCount(0);
+
+  expect(counter.addSampleAt(6000)).toBe(1);
 });
 
 it('lets the final count drop racking from the live count', () => {
