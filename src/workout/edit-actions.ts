@@ -7,6 +7,9 @@ import type { ControllerContext } from './controller-context';
 import type { WorkoutController } from './workout-controller';
 import type { WorkoutDispatcher } from './workout-dispatcher';
 
+/** The screens send these for each stepper step or typed character. */
+const INPUT_EDIT_TYPES: WorkoutEdit['type'][] = ['changeReps', 'changeLoad', 'changeNote'];
+
 /** Edits and deletions, in the active workout and in history. */
 export function createEditActions(
   { services: { toast }, store, history, persistence, setUndo }: ControllerContext,
@@ -21,7 +24,7 @@ export function createEditActions(
 
   async function editWorkout(workoutId: string, edit: WorkoutEdit): Promise<boolean> {
     validateWorkoutEdit(edit);
-    const cause = edit.type === 'changeReps' || edit.type === 'changeLoad' ? 'stepper' : 'action';
+    const cause = INPUT_EDIT_TYPES.includes(edit.type) ? 'input' : 'action';
     if (!isActiveWorkout(workoutId)) {
       return persistence.writeHistory(cause, () => history.editWorkout(workoutId, edit));
     }

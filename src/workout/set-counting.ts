@@ -79,7 +79,7 @@ export function startSetCounting(
   return {
     correctReps(delta) {
       const previousRepCount = getSet().reps;
-      const write = dispatchEvent({ type: 'correctReps', delta }, 'stepper');
+      const write = dispatchEvent({ type: 'correctReps', delta }, 'input');
       if (getSet().reps !== previousRepCount) motion?.counter.correctCount(getSet().reps);
       return write;
     },

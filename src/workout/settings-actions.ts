@@ -25,7 +25,7 @@ export function createSettingsActions(
       const previous = getPreference(preferences, exerciseId, settings.unit);
       const preference = v.parse(ExercisePreferenceSchema, { ...previous, ...changes, exerciseId });
       store.setState({ preferences: { ...preferences, [exerciseId]: preference } });
-      return persistence.writeState(changes.countMode ? 'action' : 'stepper');
+      return persistence.writeState(changes.countMode ? 'action' : 'input');
     },
 
     async updateSettings(changes) {

@@ -56,7 +56,7 @@ describe.each([
 });
 
 describe('the storage-full message', () => {
-  it('appears once for a streak of reps, which are still counted', async () => {
+  it('appears once for consecutive reps, which are still counted', async () => {
     const app = await createFullDiskFixture();
 
     await app.tapReps(10);
@@ -65,11 +65,22 @@ describe('the storage-full message', () => {
     expect(app.toast.messages).toEqual([STORAGE_FULL_MESSAGE]);
   });
 
-  it('appears once for a streak of stepper steps', async () => {
+  it('appears once for consecutive stepper steps', async () => {
     const app = await createFullDiskFixture();
 
-    for (const restSeconds of [105, 120, 135])
+    for (const restSeconds of [105, 120, 135]) {
       await app.controller.updatePreference('squat', { restSeconds });
+    }
+
+    expect(app.toast.messages).toEqual([STORAGE_FULL_MESSAGE]);
+  });
+
+  it('appears once for a note that is typed one character at a time', async () => {
+    const app = await createFullDiskFixture();
+
+    for (const note of ['O', 'Ok', 'Ok!']) {
+      await app.controller.editWorkout(app.getWorkout().id, { type: 'changeNote', note });
+    }
 
     expect(app.toast.messages).toEqual([STORAGE_FULL_MESSAGE]);
   });
