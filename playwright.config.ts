@@ -30,6 +30,7 @@ export default defineConfig({
   outputDir: `output/playwright/${port}`,
   fullyParallel: true,
   workers: 2,
+  retries: process.env.CI ? 1 : 0,
   forbidOnly: Boolean(process.env.CI),
   // The first test also waits for Metro to build the bundle.
   timeout: 300_000,

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../src/domain/durations';
 import { type ExerciseId, getExercise } from '../src/domain/exercises';
 import { getLocalTime } from '../src/domain/local-time';
 import type { Workout, WorkoutSet } from '../src/domain/schemas';
@@ -39,7 +40,6 @@ const NOTES = [
   'Slower on the way down',
 ];
 
-const MINUTE_MS = 60_000;
 const REP_MS = 3000;
 const TRAINING_WEEKDAYS = [1, 3, 5];
 const OPTIONAL_WEEKDAY = 6;

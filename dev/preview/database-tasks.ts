@@ -1,3 +1,4 @@
+import { DAY_MS } from '../../src/domain/durations';
 import type { Workout, WorkoutSet } from '../../src/domain/schemas';
 import { deviceDatabases } from '../../src/platform/databases';
 import { uuidGenerator } from '../../src/platform/ids';
@@ -9,8 +10,6 @@ import { browserDatabases } from '../stand-ins/browser-databases';
 import { simulatedClock } from '../stand-ins/simulated-clock';
 import { usePreviewSettings } from './preview-settings';
 import { convertToSavedWorkout, createLongestWorkout, createTypicalWorkout } from './sample-workouts';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** Stores the preferences and the unit that performing `sets` would have left, and any `activeWorkout`. */
 async function updateCurrentState(sets: WorkoutSet[], activeWorkout?: Workout): Promise<void> {

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../../src/domain/durations';
 import {
   MAX_REPS,
   MAX_REST_SECONDS,
@@ -8,7 +9,6 @@ import {
 import { formatTimestamp } from '../../src/domain/timestamps';
 import { createWorkout } from '../../test/builders';
 
-const MINUTE_MS = 60_000;
 const SET_DURATION_MS = 30_000;
 
 /** Against the sample history, the last set is a record. */

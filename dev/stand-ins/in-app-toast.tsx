@@ -8,8 +8,6 @@ import type { Toast } from '../../src/services/services';
 
 // Android's short and long toast durations.
 const DURATIONS_MS = { success: 2000, error: 3500 };
-/** Clears the main action at the bottom of a phone screen. */
-const PHONE_BOTTOM_OFFSET = 88;
 
 const useToastMessage = create<string | null>(() => null);
 let timeoutId: ReturnType<typeof setTimeout> | undefined;
@@ -22,15 +20,15 @@ export const inAppToast: Toast = {
   },
 };
 
-/** Draws `inAppToast` like Android's own: a pill near the bottom of a phone, or in the centre of a watch. */
+/** Draws `inAppToast` where the system does: at the top of an iPhone, or in the centre of a watch. */
 export function ToastHost() {
   const message = useToastMessage();
   const { isWatch, insets } = useTheme();
   if (message === null) return null;
 
   const phoneStyle = {
-    justifyContent: 'flex-end',
-    paddingBottom: insets.bottom + PHONE_BOTTOM_OFFSET,
+    justifyContent: 'flex-start',
+    paddingTop: insets.top + 4,
   } as const;
   return (
     <View style={[layout.overlay, layout.center, styles.host, !isWatch && phoneStyle]}>

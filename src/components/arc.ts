@@ -27,7 +27,7 @@ export function createArcPath({ center, radius, startDegrees, sweepDegrees }: Ar
 }
 
 /** The left, top and right sides of a rectangle with rounded top corners, drawn clockwise. */
-export function createArchPath(
+export function createOpenRectanglePath(
   width: number,
   height: number,
   inset: number,

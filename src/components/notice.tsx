@@ -53,7 +53,6 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     alignItems: 'center',
     minHeight: 56,
-
     borderRadius: CARD_RADIUS,
   },
   phoneMessage: {

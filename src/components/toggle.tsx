@@ -8,12 +8,12 @@ const TRACK_PADDING = 3;
 /** The picture of a switch. The row around it is the control. */
 export function Toggle({ isOn }: { isOn: boolean }) {
   const thumbSize = useTheme().isWatch ? 16 : 24;
-  const travel = thumbSize - 3;
+  const travelDistance = thumbSize - 3;
   const positionStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(isOn ? travel : 0, { duration: 120 }) }],
+    transform: [{ translateX: withTiming(isOn ? travelDistance : 0, { duration: 120 }) }],
   }));
   const trackStyle = {
-    width: thumbSize + travel + 2 * TRACK_PADDING,
+    width: thumbSize + travelDistance + 2 * TRACK_PADDING,
     backgroundColor: isOn ? colors.accent : colors.muted,
   };
   const thumbStyle = {

@@ -1,7 +1,7 @@
+import { DAY_MS } from '../../domain/durations';
 import { getLocalTime } from '../../domain/local-time';
 
 const ROUND_STEP_MULTIPLES = [1, 2, 5];
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** Returns at least two evenly spaced whole, round values that enclose `minimum` to `maximum`. */
 export function getValueTicks(minimum: number, maximum: number, targetIntervalCount: number): number[] {

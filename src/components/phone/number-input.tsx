@@ -38,11 +38,14 @@ export function NumberInput({
   const [isFocused, setIsFocused] = useState(false);
   const visibleText = text || placeholder;
   const fontSize = fitFontSize(visibleText, size, maxWidth - useUnitWidth(unit) - CARET_WIDTH - FOCUS_GROWTH);
-  const textWidth = Math.max(TARGET_SIZE, estimateTextWidth(visibleText, fontSize) + CARET_WIDTH);
+  const textWidth = estimateTextWidth(visibleText, fontSize);
+  const targetWidth = Math.max(TARGET_SIZE, textWidth + CARET_WIDTH);
   // Padding, unlike a minimum height, moves the baseline that the unit aligns with.
   const padding = Math.max(0, Math.ceil((TARGET_SIZE - fontSize * LINE_HEIGHT_EM) / 2));
   const boxStyle = {
-    width: textWidth + (isFocused ? FOCUS_GROWTH : 0),
+    width: targetWidth + (isFocused ? FOCUS_GROWTH : 0),
+    // Until its background shows, the field takes only its text's width from the layout.
+    marginHorizontal: isFocused ? 0 : (textWidth - targetWidth) / 2,
     paddingTop: padding,
     paddingBottom: padding + fontSize * DIGIT_CENTERING_EM,
   };

@@ -11,7 +11,7 @@ import { Touchable } from '../touchable';
 const ROUND_MARGIN = 3;
 const RECTANGULAR_MARGIN = 8;
 
-/** Round shoulders above a half ellipse, which follows the bottom of a round screen. */
+/** Rounded top corners above a half ellipse, which follows the bottom of a round screen. */
 function createEdgePath(width: number, height: number): string {
   const radius = height * 0.42;
   return [

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { MINUTE_MS } from '../../domain/durations';
 import { getLocalTime } from '../../domain/local-time';
 import { useServices } from '../../services/services-context';
 import { useCurrentTime } from '../hooks/use-current-time';
@@ -13,7 +14,7 @@ const ROUND_TITLE_WIDTH_FRACTION = 0.64;
 
 function TimeOfDay() {
   const { clock } = useServices();
-  const nowMs = useCurrentTime(0, 60_000);
+  const nowMs = useCurrentTime(0, MINUTE_MS);
   return (
     <Text variant="status" color="secondary">
       {getLocalTime(nowMs, clock.getUtcOffsetMinutes()).format('h:mm')}

@@ -48,12 +48,13 @@ export function WatchScreen({
   lastRows,
   ...headerProps
 }: WatchScreenProps) {
+  const notices = use(ScreenNoticesContext);
   const listLayout = useListLayout(firstPage !== undefined);
   return (
     <SwipeBack onBack={onBack}>
       <WatchScrollView {...listLayout} hasEdgeRing={hasEdgeRing}>
         {firstPage ?? <WatchHeader {...headerProps} />}
-        {use(ScreenNoticesContext)}
+        {notices}
         {children}
         {actionNotice}
         {mainAction && (

@@ -55,7 +55,6 @@ export function WatchScrollView({
           ref={scrollViewRef}
           showsVerticalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
-
           onContentSizeChange={(newWidth, newHeight) => {
             setContentHeight(newHeight);
             props.onContentSizeChange?.(newWidth, newHeight);

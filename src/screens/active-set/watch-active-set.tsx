@@ -22,7 +22,7 @@ function useWarning({ set, isMovementMissing }: ActiveSetModel): string | undefi
   return set.hasSampleGap ? 'Check the count' : undefined;
 }
 
-/** In auto mode a touch asks first, because a sleeve can make one, unless the hint has invited it. */
+/** In auto mode a touch asks first, because a sleeve can make one, unless the no-movement hint is shown. */
 function getRepAreaAction({ set, isMovementMissing, switchToTapsAction, tapAction }: ActiveSetModel) {
   if (set.countMode === 'tap') return tapAction;
   if (isMovementMissing) return switchToTapsAction;

@@ -1,3 +1,5 @@
+import { useEffect } from 'react';
+
 import { ListRow } from '../../components/list-row';
 import { Notice } from '../../components/notice';
 import { PhoneScreen } from '../../components/phone/phone-screen';
@@ -12,9 +14,9 @@ import type { EditSetModel } from './use-edit-set';
 export function PhoneEditSet({ set, exercise, setNumber, ...model }: EditSetModel) {
   const weightField = useWeightField(model.weight);
 
-  async function deleteSet() {
-    if (await model.deleteSet()) goBack();
-  }
+  useEffect(() => {
+    if (model.isDeleted) goBack();
+  }, [model.isDeleted]);
 
   return (
     <PhoneScreen
@@ -36,7 +38,7 @@ export function PhoneEditSet({ set, exercise, setNumber, ...model }: EditSetMode
       <RepsCard title="Reps" set={set} onEdit={model.onEdit} />
       <WeightCard title="Weight" field={weightField} />
       <Section>
-        <ListRow icon="delete" title="Delete set" isDestructive onPress={deleteSet} />
+        <ListRow icon="delete" title="Delete set" isDestructive onPress={model.onDelete} />
       </Section>
     </PhoneScreen>
   );

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { getExercise } from '../../domain/exercises';
 import { getExerciseSets } from '../../domain/workout-queries';
-import { confirmWorkoutRemoval, goBack } from '../shared/navigation';
+import { openRemovalConfirmation, goBack } from '../shared/navigation';
 import { useController, useDisplayUnit } from '../shared/runtime';
 import { useRetainedValue } from '../shared/use-retained-value';
 import { useWorkout } from '../shared/use-workout';
@@ -36,11 +36,9 @@ export function useEditSet() {
       goBack();
     },
 
-    /** Resolves to whether the set was deleted. */
-    async deleteSet(): Promise<boolean> {
-      if (!isLastSavedSet) return controller.deleteSet(set);
-      confirmWorkoutRemoval(workout.id);
-      return false;
+    onDelete() {
+      if (isLastSavedSet) openRemovalConfirmation(workout.id);
+      else void controller.deleteSet(set);
     },
   };
   return { isLoading, model };

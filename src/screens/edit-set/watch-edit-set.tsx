@@ -59,13 +59,7 @@ export function WatchEditSet(model: EditSetModel) {
             router.navigate({ pathname: '/edit-weight', params: { workoutId: set.workoutId, setId: set.id } })
           }
         />
-        <RoundButton
-          label="Delete set"
-          icon="delete"
-          tone="caution"
-          diameter={34}
-          onPress={model.deleteSet}
-        />
+        <RoundButton label="Delete set" icon="delete" tone="caution" diameter={34} onPress={model.onDelete} />
       </View>
     </StepperPage>
   );

@@ -13,6 +13,7 @@ import type { WorkoutInProgress } from './use-home';
 
 export function InProgressCard({ workout, today }: { workout: WorkoutInProgress; today: Dayjs }) {
   const { sets, isForgotten } = workout;
+  const restStatus = useRestStatus();
   const startTime = getLocalStartTime(workout);
   const start = isForgotten ? formatDate(startTime, today) : `since ${startTime.format('h:mm a')}`;
   return (
@@ -26,7 +27,7 @@ export function InProgressCard({ workout, today }: { workout: WorkoutInProgress;
             {joinDetails(isForgotten && getWorkoutName(sets), formatCount(sets.length, 'set'), start)}
           </Text>
         </View>
-        {useRestStatus()}
+        {restStatus}
       </View>
       {isForgotten ? (
         <View style={layout.row}>

@@ -36,7 +36,7 @@ export function PhoneHome({ today, workoutInProgress, lastWorkout, mainAction, .
       {workoutInProgress && <InProgressCard workout={workoutInProgress} today={today} />}
       <WeekStrip today={today} />
       {lastWorkout === undefined && <Spinner />}
-      {lastWorkout === null && <FirstWorkoutCard />}
+      {lastWorkout === null && !workoutInProgress && <FirstWorkoutCard />}
       {lastWorkout && <LastWorkoutCard workout={lastWorkout} today={today} />}
       <Section>
         <ListRow icon="history" title="History" hasChevron onPress={model.onOpenHistory} />

@@ -4,7 +4,7 @@ import type { Action } from '../../components/button';
 import type { Workout } from '../../domain/schemas';
 import { getForgottenAtMs } from '../../domain/workout-queries';
 import { useHistoryQuery } from '../shared/history-queries';
-import { confirmWorkoutRemoval, getResumeHref, useWorkoutFlow } from '../shared/navigation';
+import { openRemovalConfirmation, getResumeHref, useWorkoutFlow } from '../shared/navigation';
 import { useController, useEndedSets, useWorkoutState } from '../shared/runtime';
 import { useHasPassed } from '../shared/use-has-passed';
 import { useToday } from '../shared/use-today';
@@ -34,7 +34,7 @@ function useWorkoutInProgress() {
     isForgotten,
     onFinish: finishWorkout,
     onSave: controller.saveWorkout,
-    onDiscard: () => confirmWorkoutRemoval(header.id),
+    onDiscard: () => openRemovalConfirmation(header.id),
   };
 }
 

@@ -12,17 +12,17 @@ import { WatchScreen } from '../../components/watch/watch-screen';
 import { getLocalStartTime } from '../../domain/local-time';
 import { useServices } from '../../services/services-context';
 import { useRestStatus } from '../rest/rest-status';
-import { formatCount, joinDetails } from '../shared/format';
+import { formatCount, formatDate, joinDetails } from '../shared/format';
 import type { HomeModel } from './use-home';
 
-function getHeadline({ workoutInProgress, lastWorkout }: HomeModel) {
+function getHeadline({ workoutInProgress, lastWorkout, today }: HomeModel) {
   const workout = workoutInProgress ?? lastWorkout;
   if (workout === undefined) return { caption: ' ', color: 'secondary', text: ' ' } as const;
   if (workout === null)
     return { caption: 'First workout', color: 'secondary', text: 'Ready to lift' } as const;
 
   const setCount = formatCount(workout.sets.length, 'set');
-  const text = joinDetails(getLocalStartTime(workout).format('ddd D MMM'), setCount);
+  const text = joinDetails(formatDate(getLocalStartTime(workout), today), setCount);
   if (!workoutInProgress) return { caption: 'Last workout', color: 'secondary', text } as const;
   if (workoutInProgress.isForgotten)
     return { caption: 'Unfinished workout', color: 'warning', text } as const;
@@ -33,13 +33,14 @@ export function WatchHome(model: HomeModel) {
   const { systemNavigation } = useServices();
   const { width, height } = useTheme();
   const { workoutInProgress } = model;
+  const restStatus = useRestStatus();
   const headline = getHeadline(model);
   const forgottenWorkout = workoutInProgress?.isForgotten ? workoutInProgress : undefined;
   const pillProps = { labelWidth: width * 0.3, style: { width: width * 0.41 } };
 
   const header = (
     <View style={{ minHeight: height * 0.3 }}>
-      <WatchHeader status={useRestStatus()} />
+      <WatchHeader status={restStatus} />
       <View style={styles.headline}>
         <Text variant="caption" color={headline.color} fitWidth={width * 0.6}>
           {headline.caption}

@@ -40,7 +40,7 @@ function getChartPoints(points: ProgressPoint[], metric: Metric, unit: WeightUni
 /** Undefined while loading, and null for an exercise with no counted set in History. */
 export function useExerciseProgress(exerciseId: ExerciseId) {
   const unit = useDisplayUnit();
-  const [chosenMetric, setChosenMetric] = useState<Metric>('topWeightKg');
+  const [selectedMetric, setSelectedMetric] = useState<Metric>('topWeightKg');
   const records = useHistoryQuery(['records', exerciseId], (history) => history.getRecords(exerciseId));
   const points = useHistoryQuery(['progress-points', exerciseId], (history) =>
     history.listProgressPoints(exerciseId),
@@ -48,7 +48,7 @@ export function useExerciseProgress(exerciseId: ExerciseId) {
   if (!records || !points) return undefined;
 
   const metrics = WEIGHT_METRICS.filter(({ value }) => points.some((point) => point[value] > 0));
-  const metric = metrics.find(({ value }) => value === chosenMetric) ?? REPS_METRIC;
+  const metric = metrics.find(({ value }) => value === selectedMetric) ?? REPS_METRIC;
   const chartPoints = getChartPoints(points, metric.value, unit);
   const [firstPoint, lastPoint] = [chartPoints[0], chartPoints.at(-1)];
   if (!points[0] || !firstPoint || !lastPoint) return null;
@@ -61,7 +61,7 @@ export function useExerciseProgress(exerciseId: ExerciseId) {
     firstWorkoutTime: getLocalStartTime(points[0]),
     metrics,
     metric,
-    onChangeMetric: setChosenMetric,
+    onChangeMetric: setSelectedMetric,
     chart: {
       points: chartPoints,
       label: `${metric.label} ${range} over ${formatCount(chartPoints.length, 'workout')}`,

@@ -12,7 +12,7 @@ import type { RestModel } from './use-rest';
 
 const MAX_DIAMETER = 280;
 const MIN_DIAMETER = 168;
-/** The height of everything else on Rest. On a short phone the dial gives way to it. */
+/** The height of everything else on Rest. On a short phone the dial shrinks to fit. */
 const CONTROLS_HEIGHT = 440;
 
 export function PhoneRestDial({ startedAtMs, endsAtMs, isOver, isTimerStopped }: RestModel) {
@@ -46,7 +46,7 @@ export function PhoneRestDial({ startedAtMs, endsAtMs, isOver, isTimerStopped }:
         <RestTimeNumeral {...bounds} endsAtMs={endsAtMs} />
       )}
       <Text variant="caption" fitWidth={diameter / 2}>
-        {isTimerStopped ? 'when you are' : `${isOver ? 'after' : 'of'} ${total}`}
+        {isTimerStopped ? 'when you are' : `${isOver ? 'rested' : 'of'} ${total}`}
       </Text>
     </View>
   );

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import type { Action } from '../../components/button';
+import { HOUR_MS } from '../../domain/durations';
 import { getRestEndsAtMs } from '../../domain/rest';
 import { REST_STEP_SECONDS, type Workout, type WorkoutSet } from '../../domain/schemas';
 import { getExerciseSets } from '../../domain/workout-queries';
@@ -15,7 +16,7 @@ import { useIsRestOver } from './rest-status';
 export const ALERT_DENIED_MESSAGE = 'Notifications are off, so you may miss the alert';
 
 /** After this much overtime the lifter has stopped rather than rested, and the timer stops too. */
-const MAX_OVERTIME_MS = 60 * 60 * 1000;
+const MAX_OVERTIME_MS = HOUR_MS;
 
 function getOvertimeDeadlineMs(workout: Workout | null): number {
   return (getRestEndsAtMs(workout) ?? Infinity) + MAX_OVERTIME_MS;
@@ -40,6 +41,7 @@ export function useRest(workout: Workout, set: WorkoutSet) {
   } satisfies Record<string, Action>;
 
   return {
+    // Rest is shown only for a workout that has both times.
     startedAtMs: Date.parse(workout.restStartedAt ?? workout.startedAt),
     endsAtMs: getRestEndsAtMs(workout) ?? 0,
     isOver: useIsRestOver(),

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { createArchPath, createArcPath } from '../../components/arc';
+import { createOpenRectanglePath, createArcPath } from '../../components/arc';
 import { CountdownRing, type RingShape } from '../../components/countdown-ring';
 import { layout } from '../../components/layout';
 import { ActionRow, ListRow } from '../../components/list-row';
@@ -25,20 +25,21 @@ function useRingShape(): RingShape {
   const { width, height, isRound } = useTheme();
   const path = isRound
     ? createArcPath({ center: width / 2, radius: width / 2 - 4, startDegrees: 228, sweepDegrees: 264 })
-    : createArchPath(width, height - RECTANGULAR_RING_GAP, 9, 34);
+    : createOpenRectanglePath(width, height - RECTANGULAR_RING_GAP, 9, 34);
   return { ...path, width, height, strokeWidth: RING_WIDTH };
 }
 
 export function WatchRest({ set, marker, actions, isAlertDenied, startedAtMs, endsAtMs }: RestModel) {
   const { width, height, sizes, isRound } = useTheme();
   const nextWeight = useNextWeightControl(set.exerciseId);
+  const ringShape = useRingShape();
   const setText = formatSet(set, nextWeight.unit);
   const timerMargin = isRound ? width * 0.052 : 12;
   const buttonDiameter = Math.round(width * 0.185);
 
   const firstPage = (
     <View style={[styles.page, { width, height }]}>
-      <CountdownRing shape={useRingShape()} startedAtMs={startedAtMs} endsAtMs={endsAtMs} isOver={false} />
+      <CountdownRing shape={ringShape} startedAtMs={startedAtMs} endsAtMs={endsAtMs} isOver={false} />
       <View style={[styles.content, { paddingTop: height * 0.125 }]}>
         <Text role="heading" variant="title" color={isAlertDenied ? 'warning' : 'rest'}>
           {isAlertDenied ? 'Alerts off' : 'Rest'}

@@ -1,4 +1,5 @@
-import { DarkTheme, Stack, ThemeProvider, usePathname } from 'expo-router';
+import { DarkTheme, Stack, ThemeProvider, useIsFocused } from 'expo-router';
+import type { PropsWithChildren } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { DoublePressGuard } from '../../components/double-press-guard';
@@ -7,8 +8,15 @@ import { WorkoutNoticesProvider } from './workout-notices';
 
 const NAVIGATION_THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.background } };
 
-function RouteChangeGuard() {
-  return <DoublePressGuard key={usePathname()} />;
+/** Guards a screen against a double press each time that it gains the focus. */
+function GuardedScreen({ children }: PropsWithChildren) {
+  const isFocused = useIsFocused();
+  return (
+    <>
+      {children}
+      {isFocused && <DoublePressGuard />}
+    </>
+  );
 }
 
 export function RootStack() {
@@ -17,7 +25,10 @@ export function RootStack() {
   return (
     <ThemeProvider value={NAVIGATION_THEME}>
       <WorkoutNoticesProvider>
-        <Stack screenOptions={{ headerShown: false, animation }}>
+        <Stack
+          screenOptions={{ headerShown: false, animation }}
+          screenLayout={({ children }) => <GuardedScreen>{children}</GuardedScreen>}
+        >
           <Stack.Screen name="index" />
           <Stack.Screen name="active-set" options={{ animation: 'fade', gestureEnabled: false }} />
           <Stack.Screen name="rest" options={{ animation: 'fade' }} />
@@ -27,7 +38,6 @@ export function RootStack() {
           />
         </Stack>
       </WorkoutNoticesProvider>
-      <RouteChangeGuard />
     </ThemeProvider>
   );
 }

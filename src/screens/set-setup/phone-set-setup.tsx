@@ -23,9 +23,14 @@ const COUNT_MODE_HINTS = {
 };
 
 export function PhoneSetSetup({ exerciseId }: { exerciseId: ExerciseId }) {
-  const { exercise, lastTimeSets, weight, restTime, countMode, ...model } = useSetSetup(exerciseId);
+  const { exercise, earlierSets, lastTimeSets, weight, restTime, countMode, ...model } =
+    useSetSetup(exerciseId);
   const weightField = useWeightField(weight);
-  const subtitle = lastTimeSets ? `Last time: ${formatSets(lastTimeSets, weight.unit)}` : exercise.equipment;
+  const subtitleLines = [
+    earlierSets.length > 0 && `So far: ${formatSets(earlierSets, weight.unit)}`,
+    lastTimeSets && `Last time: ${formatSets(lastTimeSets, weight.unit)}`,
+  ];
+  const subtitle = subtitleLines.filter(Boolean).join('\n') || exercise.equipment;
 
   return (
     <PhoneScreen

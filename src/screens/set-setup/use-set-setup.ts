@@ -1,11 +1,12 @@
 import type { StepperControl } from '../../components/stepper';
 import { type CountMode, type ExerciseId, getExercise } from '../../domain/exercises';
 import { MAX_REST_SECONDS, MIN_REST_SECONDS, REST_STEP_SECONDS } from '../../domain/schemas';
+import { getExerciseSets } from '../../domain/workout-queries';
 import { useRestStatus } from '../rest/rest-status';
 import { formatTimer } from '../shared/format';
 import { useLastPerformances } from '../shared/history-queries';
 import { useWorkoutFlow } from '../shared/navigation';
-import { useController, usePreference } from '../shared/runtime';
+import { useController, useEndedSets, usePreference } from '../shared/runtime';
 import { useNextWeightControl } from '../weight/weight-control';
 
 export function useRestTimeControl(exerciseId: ExerciseId) {
@@ -27,6 +28,7 @@ export function useSetSetup(exerciseId: ExerciseId) {
   return {
     exercise: getExercise(exerciseId),
     lastTimeSets: useLastPerformances()?.[exerciseId]?.sets,
+    earlierSets: getExerciseSets(useEndedSets(), exerciseId),
     weight: useNextWeightControl(exerciseId),
     restTime: useRestTimeControl(exerciseId),
     restStatus: useRestStatus(),

@@ -11,7 +11,7 @@ import { WatchPage } from '../../components/watch/watch-page';
 import { WatchScreen } from '../../components/watch/watch-screen';
 import type { ExerciseId } from '../../domain/exercises';
 import { COUNT_MODE_OPTIONS } from '../shared/count-modes';
-import { formatTopSet } from '../shared/format';
+import { formatTopSet, joinDetails } from '../shared/format';
 import { goBack } from '../shared/navigation';
 import { NextWeightTile } from '../weight/next-weight-tile';
 import { useSetSetup } from './use-set-setup';
@@ -21,12 +21,16 @@ export function WatchSetSetup({ exerciseId }: { exerciseId: ExerciseId }) {
   const { width, height } = useTheme();
   const tileSize = { width: width * 0.42, height: height * 0.35 };
   const mode = COUNT_MODE_OPTIONS[countMode];
+  const setNumber = model.earlierSets.length + 1;
+  const caption = lastTimeSets
+    ? `Last: ${formatTopSet(lastTimeSets, weight.unit)}`
+    : `${mode.label} counting`;
   const isTapOnly = exercise.countMode === 'tap';
 
   const firstPage = (
     <WatchPage title={exercise.name} status={model.restStatus} mainAction={model.mainAction}>
       <Text variant="caption" fitWidth={width * 0.8} style={styles.lastTime}>
-        {lastTimeSets ? `Last: ${formatTopSet(lastTimeSets, weight.unit)}` : `${mode.label} counting`}
+        {joinDetails(setNumber > 1 && `Set ${setNumber}`, caption)}
       </Text>
       <View style={[layout.centeredRow, styles.tiles]}>
         <NextWeightTile {...tileSize} exerciseId={exerciseId} />

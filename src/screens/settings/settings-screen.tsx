@@ -15,21 +15,21 @@ import { TransferSection } from './transfer-section';
 import { TransferSheet } from './transfer-sheet';
 import { useTransfer } from './use-transfer';
 
-const UNITS = [
+const UNIT_OPTIONS = [
   { value: 'kg', label: 'kg' },
   { value: 'lb', label: 'lb' },
 ] as const;
 
-const SENSITIVITIES = [
+const SENSITIVITY_OPTIONS = [
   { value: 'low', label: 'Low' },
   { value: 'normal', label: 'Normal' },
   { value: 'high', label: 'High' },
 ] as const;
 
 const SENSITIVITY_HINTS = {
-  low: 'Auto counting ignores more stray movement.',
-  normal: 'Auto counting suits most lifts at this level.',
-  high: 'Auto counting also finds short, slow reps.',
+  low: 'Ignores more stray movement.',
+  normal: 'Right for most lifts.',
+  high: 'Also counts short, slow reps.',
 };
 
 function Choice<Value>({ hint, ...props }: SegmentedControlProps<Value> & { hint?: string }) {
@@ -53,7 +53,7 @@ export function SettingsScreen() {
         <Screen title="Settings" onBack={goBack}>
           <Choice
             label="Weight unit"
-            segments={UNITS}
+            segments={UNIT_OPTIONS}
             value={settings.unit}
             onChange={(unit) => updateSettings({ unit })}
           />
@@ -74,7 +74,7 @@ export function SettingsScreen() {
           <Choice
             label="Sensitivity"
             hint={SENSITIVITY_HINTS[settings.sensitivity]}
-            segments={SENSITIVITIES}
+            segments={SENSITIVITY_OPTIONS}
             value={settings.sensitivity}
             onChange={(sensitivity) => updateSettings({ sensitivity })}
           />

@@ -42,7 +42,7 @@ export function openNextWeight(exerciseId: ExerciseId): void {
   router.navigate({ pathname: '/next-weight', params: { exerciseId } });
 }
 
-export function confirmWorkoutRemoval(workoutId: string): void {
+export function openRemovalConfirmation(workoutId: string): void {
   router.navigate({ pathname: '/remove-workout', params: { workoutId } });
 }
 

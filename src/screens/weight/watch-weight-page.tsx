@@ -17,7 +17,6 @@ export function WatchWeightPage({ control }: { control: WeightControl }) {
     <StepperPage
       title={`Weight in ${control.unit}`}
       value={control.text}
-
       stepper={createWeightStepper(control, stepSize)}
       onBack={goBack}
     >

@@ -7,7 +7,7 @@ export interface SetMarker {
   text: string;
 }
 
-/** A doubt about the count takes priority over a record. */
+/** A warning about the count takes priority over a record. */
 export function getSetMarker(set: WorkoutSet, isRecord: boolean): SetMarker | undefined {
   if (set.reps === 0) return { icon: 'warning', text: 'No reps' };
   if (set.hasSampleGap) return { icon: 'warning', text: 'Check reps' };

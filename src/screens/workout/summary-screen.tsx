@@ -4,7 +4,7 @@ import { Notice } from '../../components/notice';
 import type { Workout } from '../../domain/schemas';
 import { type SaveResult, STORAGE_FULL_MESSAGE } from '../../workout/workout-controller';
 import { ResumeRedirect } from '../root/entry-redirects';
-import { confirmWorkoutRemoval, getResumeHref, resetStack } from '../shared/navigation';
+import { openRemovalConfirmation, getResumeHref, resetStack } from '../shared/navigation';
 import { useController, useWorkoutState } from '../shared/runtime';
 import { useRetainedValue } from '../shared/use-retained-value';
 import { WorkoutView } from './workout-view';
@@ -39,7 +39,7 @@ export function SummaryScreen() {
           label: 'Discard',
           icon: 'delete',
           tone: 'destructive',
-          onPress: () => confirmWorkoutRemoval(workout.id),
+          onPress: () => openRemovalConfirmation(workout.id),
         },
       ]}
     />

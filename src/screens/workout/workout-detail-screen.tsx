@@ -1,5 +1,5 @@
 import { MissingWorkoutScreen } from '../root/not-found-screen';
-import { confirmWorkoutRemoval } from '../shared/navigation';
+import { openRemovalConfirmation } from '../shared/navigation';
 import { useWorkout } from '../shared/use-workout';
 import { WorkoutView } from './workout-view';
 
@@ -14,7 +14,7 @@ export function WorkoutDetailScreen() {
           label: 'Delete workout',
           icon: 'delete',
           tone: 'destructive',
-          onPress: () => confirmWorkoutRemoval(workout.id),
+          onPress: () => openRemovalConfirmation(workout.id),
         },
       ]}
     />
