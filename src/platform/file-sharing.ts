@@ -1,9 +1,11 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
 import type { FileSharing } from '../services/file-sharing';
+
+const READ_CHUNK_BYTES = 1_000_000;
 
 function getTransferDirectory(): Directory {
   return new Directory(Paths.cache, 'transfer');
@@ -20,6 +22,26 @@ function createEmptyTransferDirectory(): Directory {
   const directory = getTransferDirectory();
   directory.create();
   return directory;
+}
+
+/** `File.text()` needs up to six times the file's size on Android's Java heap, which is often 256 MB. */
+async function readTextInChunks(pickedFile: File): Promise<string> {
+  // Not every Android document provider supports a file handle.
+  const directory = getTransferDirectory();
+  directory.create({ idempotent: true });
+  const file = new File(directory, 'picked-copy');
+  await pickedFile.copy(file);
+
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    const decoder = new TextDecoder();
+    const chunks = Array.from({ length: Math.ceil(file.size / READ_CHUNK_BYTES) }, () =>
+      decoder.decode(handle.readBytes(READ_CHUNK_BYTES), { stream: true }),
+    );
+    return chunks.join('');
+  } finally {
+    handle.close();
+  }
 }
 
 export const deviceFileSharing: FileSharing = {
@@ -49,7 +71,7 @@ export const deviceFileSharing: FileSharing = {
     return {
       name: asset.name,
       sizeBytes: file.size,
-      readText: () => file.text().finally(deleteTransferFiles),
+      readText: () => readTextInChunks(file).finally(deleteTransferFiles),
     };
   },
 };

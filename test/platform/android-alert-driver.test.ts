@@ -5,7 +5,7 @@ import type { RestTimerModule } from '../../modules/rest-timer';
 import { createAlertDriver } from '../../src/platform/alert-driver.android';
 import { createFakeClock } from '../fakes/fake-clock';
 import { createFakeEmitter } from '../fakes/fake-emitter';
-import { simulateDevice } from './device-types';
+import { simulateDevice } from './simulate-device';
 
 jest.mock('expo', () => ({ requireNativeModule: jest.fn() }));
 

@@ -6,7 +6,7 @@ import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import type { WatchHardwareModule } from '../../modules/watch-hardware';
 import { createDisplayProvider } from '../../src/platform/display-provider';
 import { useDisplay } from '../../src/services/display';
-import { simulateDevice } from './device-types';
+import { simulateDevice } from './simulate-device';
 
 function renderDisplay(watchHardware) {
   const DisplayProvider = createDisplayProvider(watchHardware);

@@ -3,7 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { deleteTransferFiles, deviceFileSharing } from '../../src/platform/file-sharing';
-import { simulateDevice } from './device-types';
+import { simulateDevice } from './simulate-device';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -85,6 +85,15 @@ describe('pickFile', () => {
 
     expect(pickedFile).toMatchObject({ name: 'backup.json', sizeBytes: 7 });
     expect(await pickedFile!.readText()).toBe('{"a":1}');
+  });
+
+  it('reads characters that span two chunks of a large document', async () => {
+    const text = '重'.repeat(400_000);
+    simulatePickedDocument(text);
+
+    const pickedFile = await deviceFileSharing.pickFile();
+
+    expect(await pickedFile!.readText()).toBe(text);
   });
 
   it("keeps the user's own document on Android", async () => {

@@ -5,7 +5,7 @@ import type { BackupExclusionModule } from '../../modules/backup-exclusion';
 import type { LauncherShortcutModule } from '../../modules/launcher-shortcut';
 import { publishLauncherShortcut } from '../../src/platform/launcher-shortcut';
 import { protectStoredData } from '../../src/platform/storage-privacy';
-import { simulateDevice } from './device-types';
+import { simulateDevice } from './simulate-device';
 
 jest.mock('expo-sqlite', () => ({ defaultDatabaseDirectory: '/Documents/SQLite' }));
 

@@ -1,7 +1,7 @@
 import { Accelerometer } from 'expo-sensors';
 
 import { deviceMotionSensor } from '../../src/platform/motion-sensor';
-import { simulateDevice } from './device-types';
+import { simulateDevice } from './simulate-device';
 
 jest.mock('expo-sensors', () => ({ Accelerometer: jest.requireActual('jest-mock-extended').mock() }));
 jest.useFakeTimers();

@@ -3,7 +3,7 @@ import { ToastAndroid } from 'react-native';
 
 import { burntToast } from '../../src/platform/toast';
 import { STORAGE_FULL_MESSAGE } from '../../src/workout/workout-controller';
-import { simulateDevice } from './device-types';
+import { simulateDevice } from './simulate-device';
 
 jest.mock('react-native/Libraries/Components/ToastAndroid/ToastAndroid', () => ({
   default: { SHORT: 0, LONG: 1, showWithGravityAndOffset: jest.fn() },
