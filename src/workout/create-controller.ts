@@ -5,9 +5,9 @@ import type { Services } from '../services/services';
 import type { CurrentState, CurrentStateStore } from '../storage/current-state-store';
 import type { DatabaseError } from '../storage/database-error';
 import type { HistoryStore } from '../storage/history-store';
+import { createAlertScheduler } from './alert-scheduler';
 import { createEditActions } from './edit-actions';
 import { createPersistence } from './persistence';
-import { createRestAlerts } from './rest-alerts';
 import { createSaveActions } from './save-actions';
 import { createSetActions } from './set-actions';
 import { createSetUndo } from './set-undo';
@@ -36,8 +36,8 @@ export function createController(options: ControllerOptions) {
   const persistence = createPersistence(services, store, currentStateStore, onDamage);
   const setUndo = createSetUndo(services.clock, store);
   const context = { services, store, history, persistence, setUndo };
-  const restAlerts = createRestAlerts(context, () => dispatcher.checkClock());
-  const dispatcher = createWorkoutDispatcher(context, restAlerts);
+  const alertScheduler = createAlertScheduler(context, () => dispatcher.correctClockChange());
+  const dispatcher = createWorkoutDispatcher(context, alertScheduler);
   const { actions: setActions, stopCounting } = createSetActions(context, dispatcher);
 
   const controller: WorkoutController = {
@@ -45,26 +45,26 @@ export function createController(options: ControllerOptions) {
     ...setActions,
     ...createSaveActions(context, dispatcher, stopCounting),
     ...createEditActions(context, dispatcher),
-    ...createSettingsActions(context, restAlerts),
+    ...createSettingsActions(context, alertScheduler),
     retryWrite: () => persistence.writeState('action'),
   };
 
-  // The previous process took its alert with it, or left one that no longer matches the stored rest.
+  // The previous process's alert may have been lost, or may no longer match the stored rest.
   const isResting = getRemainingRestMs(initialState.activeWorkout, services.clock.getNowMs()) > 0;
-  if (isResting) restAlerts.updateAlert();
-  else restAlerts.cancelAlert();
+  if (isResting) alertScheduler.updateAlert();
+  else alertScheduler.cancelAlert();
 
   const unsubscribeAppState = services.appState.subscribe((status) => {
     void persistence.flushUnwrittenChanges();
     if (status === 'background') return;
-    dispatcher.checkClock();
-    restAlerts.recheckPermission();
+    dispatcher.correctClockChange();
+    alertScheduler.recheckPermission();
   });
 
   async function disposeController(): Promise<void> {
     unsubscribeAppState();
     stopCounting();
-    restAlerts.dispose();
+    alertScheduler.dispose();
     setUndo.dispose();
     await persistence.waitForStateWrites();
   }

@@ -44,7 +44,7 @@ export function createEditActions(
     return editWorkout(workoutId, { type: 'deleteSet', setId });
   }
 
-  /** `deleteRows` resolves to whether the deletion applied to `workout`, as this function does. */
+  /** Resolves to the result of `deleteRows`, or to false if the workout is missing or the write fails. */
   function deleteFromHistory(
     workoutId: string,
     deleteRows: (workout: Workout) => Promise<boolean>,

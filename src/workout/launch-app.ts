@@ -11,13 +11,13 @@ import type { WorkoutController } from './workout-controller';
 export interface AppRuntime {
   controller: WorkoutController;
   history: HistoryStore;
-  /** Ends all subscriptions and closes both databases. A scheduled rest alert stays with the system. */
+  /** Ends all subscriptions and closes both databases. A pending rest alert stays scheduled. */
   close(): Promise<void>;
 }
 
 type DamageListener = (error: DatabaseError) => void;
 
-/** True when Save committed `workout` to history, but did not get to clear it from the current state. */
+/** True when Save committed `workout` to history, but did not clear it from the current state. */
 async function isInHistory(workout: Workout, history: HistoryStore): Promise<boolean> {
   try {
     return (await history.findStoredIds([workout.id])).has(workout.id);

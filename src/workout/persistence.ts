@@ -11,8 +11,8 @@ import { createWriteFailureReporter, type WriteCause } from './write-failure-rep
 export interface Persistence {
   /** Writes the whole current state, and so also repairs any earlier failed write. */
   writeState(cause: WriteCause): Promise<boolean>;
-  /** Writes the current state with `changes`, and applies them to the store only after the commit. */
-  commitChanges(changes: Partial<CurrentState>): Promise<boolean>;
+  /** Writes the current state without the active workout, and removes it from the store after the commit. */
+  deleteActiveWorkout(): Promise<boolean>;
   writeHistory(cause: WriteCause, write: () => Promise<unknown>): Promise<boolean>;
   flushUnwrittenChanges(): Promise<void>;
   waitForStateWrites(): Promise<void>;
@@ -40,6 +40,7 @@ export function createPersistence(
     }
   }
 
+  /** `changes` are written too, and reach the store only after the commit. */
   async function writeLatestState(changes?: Partial<CurrentState>): Promise<boolean> {
     const { activeWorkout, preferences, settings } = { ...store.getState(), ...changes };
     const isWritten = await tryWrite(() => currentStateStore.write({ activeWorkout, preferences, settings }));
@@ -59,8 +60,8 @@ export function createPersistence(
     return isWritten;
   }
 
-  async function commitChanges(changes: Partial<CurrentState>): Promise<boolean> {
-    const isWritten = await enqueueTask(() => writeLatestState(changes));
+  async function deleteActiveWorkout(): Promise<boolean> {
+    const isWritten = await enqueueTask(() => writeLatestState({ activeWorkout: null }));
     reportWriteResult('action', isWritten);
     return isWritten;
   }
@@ -78,5 +79,5 @@ export function createPersistence(
 
   const waitForStateWrites = () => enqueueTask(async () => undefined);
 
-  return { writeState, commitChanges, writeHistory, flushUnwrittenChanges, waitForStateWrites };
+  return { writeState, deleteActiveWorkout, writeHistory, flushUnwrittenChanges, waitForStateWrites };
 }

@@ -45,9 +45,7 @@ export function createSaveActions(
     const workout = finishActiveWorkout();
     if (!workout) return false;
     latestSave = null;
-    const isDiscarded = await dispatcher.runLocked(workout, () =>
-      persistence.commitChanges({ activeWorkout: null }),
-    );
+    const isDiscarded = await dispatcher.runLocked(workout, persistence.deleteActiveWorkout);
     if (!isDiscarded) return false;
 
     setUndo.clearUndo(workout.id);

@@ -14,7 +14,7 @@ interface SensorListeners {
   onAvailabilityChange(isAvailable: boolean): void;
 }
 
-/** Streams the motion sensor until the returned function is called, which also reports a gap up to then. */
+/** Streams the motion sensor until the returned function is called. That call also reports a trailing gap. */
 export function monitorSensor(
   { appState, clock, motionSensor }: Services,
   listeners: SensorListeners,

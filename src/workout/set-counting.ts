@@ -1,5 +1,4 @@
 import { match } from 'ts-pattern';
-import type { WorkoutDispatcher } from './workout-dispatcher';
 
 import { createDoubleTapCounter } from '../counting/double-tap-counter';
 import { createRepCounter } from '../counting/rep-counter';
@@ -10,6 +9,7 @@ import type { Unsubscribe } from '../services/subscription';
 import type { ControllerContext } from './controller-context';
 import { type CorrectableCounter, createCorrectableCounter } from './correctable-counter';
 import { monitorSensor } from './sensor-monitor';
+import type { WorkoutDispatcher } from './workout-dispatcher';
 
 /** Counts the reps of one running set, and holds the sensor, the gesture and keep-awake for it. */
 export interface SetCounting {
@@ -18,6 +18,11 @@ export interface SetCounting {
   switchToTapMode(): Promise<boolean>;
   /** Releases everything, and returns the final count. Call it before the set ends. */
   stopCounting(): number;
+}
+
+interface MotionCounting {
+  counter: CorrectableCounter;
+  stopSensor: Unsubscribe;
 }
 
 export function startSetCounting(
@@ -31,7 +36,7 @@ export function startSetCounting(
   const unsubscribeGesture = doubleTapGesture.subscribe(({ t }) => {
     if (getSet().countMode === 'tap' && doubleTapCounter.addDoubleTap(t)) countTappedRep();
   });
-  let motion = match(initialSet.countMode)
+  let motionCounting = match(initialSet.countMode)
     .with('auto', startMotionCounting)
     .with('tap', () => null)
     .exhaustive();
@@ -46,7 +51,7 @@ export function startSetCounting(
     if (getSet().reps > previousRepCount && store.getState().settings.haptics) haptics.playTick();
   }
 
-  function startMotionCounting(): { counter: CorrectableCounter; stopSensor: Unsubscribe } | null {
+  function startMotionCounting(): MotionCounting {
     const { sensitivity } = store.getState().settings;
     const counter = createCorrectableCounter(createRepCounter(initialSet.exerciseId, sensitivity));
     const stopSensor = monitorSensor(services, {
@@ -55,7 +60,7 @@ export function startSetCounting(
         if (repCount !== null) countReps(repCount);
       },
       onSampleGap: () => void dispatchEvent({ type: 'flagSampleGap' }, 'automatic'),
-      // A lifter under the bar cannot react, so auto mode resumes if the sensor does before they use tap mode.
+      // The lifter cannot respond during a lift, so auto mode resumes with the sensor unless they have used taps.
       onAvailabilityChange(isAvailable) {
         const countMode: CountMode = isAvailable ? 'auto' : 'tap';
         store.setState({ isSensorUnavailable: !isAvailable });
@@ -66,8 +71,8 @@ export function startSetCounting(
   }
 
   function stopMotionCounting(): void {
-    motion?.stopSensor();
-    motion = null;
+    motionCounting?.stopSensor();
+    motionCounting = null;
     if (store.getState().isSensorUnavailable) store.setState({ isSensorUnavailable: false });
   }
 
@@ -80,7 +85,7 @@ export function startSetCounting(
     correctReps(delta) {
       const previousRepCount = getSet().reps;
       const write = dispatchEvent({ type: 'correctReps', delta }, 'input');
-      if (getSet().reps !== previousRepCount) motion?.counter.correctCount(getSet().reps);
+      if (getSet().reps !== previousRepCount) motionCounting?.counter.correctCount(getSet().reps);
       return write;
     },
     tapRepArea() {
@@ -92,7 +97,7 @@ export function startSetCounting(
       return dispatchEvent({ type: 'changeCountMode', countMode: 'tap' }, 'action');
     },
     stopCounting() {
-      const finalRepCount = motion?.counter.finishSet() ?? getSet().reps;
+      const finalRepCount = motionCounting?.counter.finishSet() ?? getSet().reps;
       stopMotionCounting();
       unsubscribeGesture();
       releaseKeepAwake();

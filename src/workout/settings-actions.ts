@@ -2,21 +2,21 @@ import * as v from 'valibot';
 
 import { getPreference } from '../domain/preferences';
 import { ExercisePreferenceSchema, type Settings, SettingsSchema } from '../domain/schemas';
+import type { AlertScheduler } from './alert-scheduler';
 import type { ControllerContext } from './controller-context';
-import type { RestAlerts } from './rest-alerts';
 import type { WorkoutController } from './workout-controller';
 
 /** Each action validates first: an invalid value in the store would make every later write fail. */
 export function createSettingsActions(
   { store, persistence }: ControllerContext,
-  restAlerts: RestAlerts,
+  alertScheduler: AlertScheduler,
 ): Pick<WorkoutController, 'updatePreference' | 'updateSettings' | 'restoreSettings'> {
   function applySettings(changes: Partial<Settings>): void {
     const previous = store.getState().settings;
     const settings = v.parse(SettingsSchema, { ...previous, ...changes });
     store.setState({ settings });
-    if (settings.haptics !== previous.haptics || settings.sound !== previous.sound)
-      restAlerts.rescheduleAlert();
+    const affectsAlert = settings.haptics !== previous.haptics || settings.sound !== previous.sound;
+    if (affectsAlert) alertScheduler.rescheduleAlert();
   }
 
   return {

@@ -1,16 +1,16 @@
 import { alignWithClock } from '../domain/clock-alignment';
 import type { Workout } from '../domain/schemas';
 import { applyWorkoutEvent, type WorkoutEvent } from '../domain/workout-machine';
+import type { AlertScheduler } from './alert-scheduler';
 import type { ControllerContext } from './controller-context';
-import type { RestAlerts } from './rest-alerts';
 import type { WriteCause } from './write-failure-reporter';
 
 /** Runs the workout state machine on the store, and applies the effects of each transition. */
 export interface WorkoutDispatcher {
   /** Changes the store synchronously. Resolves to whether `event` applied and was written. */
   dispatchEvent(event: WorkoutEvent, cause: WriteCause): Promise<boolean>;
-  /** Corrects the workout's times if the system clock was set back. */
-  checkClock(): void;
+  /** Shifts the workout's times if the system clock was set back. */
+  correctClockChange(): void;
   /** Null while the workout is locked. */
   getUnlockedWorkout(): Workout | null;
   /** Ignores the events of `workout` until `task` settles: a set added while Save is writing would be lost. */
@@ -19,7 +19,7 @@ export interface WorkoutDispatcher {
 
 export function createWorkoutDispatcher(
   { services: { clock }, store, persistence, setUndo }: ControllerContext,
-  restAlerts: RestAlerts,
+  alertScheduler: AlertScheduler,
 ): WorkoutDispatcher {
   const lockedWorkoutIds = new Set<string>();
 
@@ -28,10 +28,10 @@ export function createWorkoutDispatcher(
     return workout && lockedWorkoutIds.has(workout.id) ? null : workout;
   }
 
-  function checkClock(): void {
+  function correctClockChange(): void {
     const workout = getUnlockedWorkout();
     if (!workout) return;
-    const activeWorkout = alignWithClock(workout, clock.getNowMs(), !restAlerts.isAlertPending());
+    const activeWorkout = alignWithClock(workout, clock.getNowMs(), !alertScheduler.isAlertPending());
     if (activeWorkout === workout) return;
     store.setState({ activeWorkout });
     // The deleted set's times no longer fit those of the workout.
@@ -40,17 +40,17 @@ export function createWorkoutDispatcher(
   }
 
   async function dispatchEvent(event: WorkoutEvent, cause: WriteCause): Promise<boolean> {
-    checkClock();
+    correctClockChange();
     const workout = getUnlockedWorkout();
     if (!workout) return false;
-    // Also for a rest that is already over, whose notification is still showing.
+    // This also removes the notification of a rest that is already over, for which `event` changes nothing.
     const isRestDismissed = event.type === 'skipRest' || event.type === 'finish';
-    if (isRestDismissed) restAlerts.cancelAlert();
+    if (isRestDismissed) alertScheduler.cancelAlert();
 
     const activeWorkout = applyWorkoutEvent(workout, event, clock.getNowMs());
     if (activeWorkout === workout) return false;
     store.setState({ activeWorkout });
-    if (!isRestDismissed && activeWorkout.restEndsAt !== workout.restEndsAt) restAlerts.updateAlert();
+    if (!isRestDismissed && activeWorkout.restEndsAt !== workout.restEndsAt) alertScheduler.updateAlert();
     return persistence.writeState(cause);
   }
 
@@ -63,5 +63,5 @@ export function createWorkoutDispatcher(
     }
   }
 
-  return { dispatchEvent, checkClock, getUnlockedWorkout, runLocked };
+  return { dispatchEvent, correctClockChange, getUnlockedWorkout, runLocked };
 }

@@ -1,5 +1,5 @@
 import { createSyntheticWalk } from '../../dev/synthetic-motion/synthetic-idle';
-import { createSyntheticSet } from '../../dev/synthetic-motion/synthetic-set';
+import { createSyntheticSet, getSyntheticRepEndTimesMs } from '../../dev/synthetic-motion/synthetic-set';
 import { createRepCounter } from '../../src/counting/rep-counter';
 import { SECOND_MS } from '../../src/domain/durations';
 import { getTotalReps } from '../../src/domain/workout-queries';
@@ -69,6 +69,19 @@ describe('auto counting', () => {
     app.motionSensor.replay(splitCurls(3, 1).head);
 
     expect(app.getLastSet()).toMatchObject({ reps: 3, endedAt: null });
+  });
+
+  it("stores the counter's final count at End set, not its live count", async () => {
+    const options = { exerciseId: 'overhead-press', repCount: 5 };
+    const lastLiftEndMs = getSyntheticRepEndTimesMs(options)[4] - 1200;
+    const app = await createWorkoutFixture();
+    await app.controller.startSet('overhead-press');
+    app.motionSensor.replay(createSyntheticSet(options).filter(({ t }) => t < lastLiftEndMs));
+    const liveRepCount = app.getLastSet().reps;
+
+    await app.controller.endSet();
+
+    expect([liveRepCount, app.getLastSet().reps]).toEqual([4, 5]);
   });
 
   it('counts more short reps at high sensitivity than at low', async () => {

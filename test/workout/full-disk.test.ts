@@ -55,6 +55,14 @@ describe.each([
   });
 });
 
+it('sets hasUnwrittenChanges after a failed write', async () => {
+  const app = await createFullDiskFixture();
+
+  await app.controller.endSet();
+
+  expect(app.getState().hasUnwrittenChanges).toBe(true);
+});
+
 describe('the storage-full message', () => {
   it('appears once for consecutive reps, which are still counted', async () => {
     const app = await createFullDiskFixture();
@@ -148,12 +156,10 @@ describe('once there is space again', () => {
   it('a retry clears hasUnwrittenChanges', async () => {
     const app = await createFullDiskFixture();
     await app.controller.endSet();
-    const stateBeforeRetry = app.getState();
     app.databases.freeDiskSpace();
 
     await app.controller.retryWrite();
 
-    expect(stateBeforeRetry.hasUnwrittenChanges).toBe(true);
     expect(app.getState().hasUnwrittenChanges).toBe(false);
   });
 

@@ -69,18 +69,6 @@ describe('tap counting', () => {
     expect(app.getLastSet().reps).toBe(3);
   });
 
-  it('stops counting and ticking at 200', async () => {
-    const app = await startTapSet();
-
-    for (let index = 0; index < MAX_REPS + 5; index++) {
-      app.clock.advance(SECOND_MS);
-      app.doubleTapGesture.emitDoubleTap();
-    }
-
-    expect(app.getLastSet().reps).toBe(200);
-    expect(app.haptics.tickCount).toBe(200);
-  });
-
   it('counts on from a correction', async () => {
     const app = await startTapSet();
     await app.tapReps(3);
@@ -89,6 +77,31 @@ describe('tap counting', () => {
     await app.tapReps(2);
 
     expect(app.getLastSet()).toMatchObject({ reps: 4, edited: true });
+  });
+});
+
+describe('double taps beyond the limit of 200 reps', () => {
+  function tapBeyondLimit({ clock, doubleTapGesture }) {
+    for (let index = 0; index < MAX_REPS + 5; index++) {
+      clock.advance(SECOND_MS);
+      doubleTapGesture.emitDoubleTap();
+    }
+  }
+
+  it('are not counted', async () => {
+    const app = await startTapSet();
+
+    tapBeyondLimit(app);
+
+    expect(app.getLastSet().reps).toBe(200);
+  });
+
+  it('give no tick', async () => {
+    const app = await startTapSet();
+
+    tapBeyondLimit(app);
+
+    expect(app.haptics.tickCount).toBe(200);
   });
 });
 

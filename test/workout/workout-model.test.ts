@@ -80,8 +80,8 @@ const EDIT_STEPS = [
   defineStep('changeSavedReps', 1, [0, 200], async (app, reps, model) => {
     if (model.savedSets.size === 0) return;
     const [[workoutId, [set]]] = model.savedSets;
-    if (await app.controller.editWorkout(workoutId, { type: 'changeReps', setId: set.id, reps }))
-      set.reps = reps;
+    const edit = { type: 'changeReps', setId: set.id, reps };
+    if (await app.controller.editWorkout(workoutId, edit)) set.reps = reps;
   }),
   defineStep('deleteSavedWorkout', 1, NO_ARGUMENT, async (app, _, model) => {
     const [workoutId] = model.savedSets.keys();

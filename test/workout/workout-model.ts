@@ -14,7 +14,7 @@ interface RestModel {
   wasClockSetForward: boolean;
 }
 
-/** What the app has promised the lifter so far. */
+/** The state that the app's reported results imply. */
 export interface WorkoutModel {
   /** By workout id: what was reported as saved, with the edits reported as written. */
   savedSets: Map<string, LoggedSets>;

@@ -1,22 +1,26 @@
 import { getRemainingRestMs, getRestEndsAtMs } from '../domain/rest';
 import type { ControllerContext } from './controller-context';
 
-export interface RestAlerts {
+/** Keeps the `restAlert` service in sync with the rest in the store. */
+export interface AlertScheduler {
   /** Schedules the alert for the rest in the store, or cancels it when there is no rest. */
   updateAlert(): void;
   /** Schedules a pending alert again, with the current settings. */
   rescheduleAlert(): void;
   cancelAlert(): void;
-  /** Judged by elapsed time, as the device's alert is, so setting the system clock has no effect on it. */
+  /** Based on elapsed time, as the device's alert is, so setting the system clock has no effect on it. */
   isAlertPending(): boolean;
   /** The lifter may have changed the permission in the system settings. */
   recheckPermission(): void;
-  /** Leaves the alert with the system. */
+  /** A pending alert stays scheduled. */
   dispose(): void;
 }
 
-/** `checkClock` corrects the rest in the store if the system clock was set back. */
-export function createRestAlerts({ services, store }: ControllerContext, checkClock: () => void): RestAlerts {
+/** `correctClockChange` shifts the rest in the store if the system clock was set back. */
+export function createAlertScheduler(
+  { services, store }: ControllerContext,
+  correctClockChange: () => void,
+): AlertScheduler {
   const { clock, restAlert } = services;
   let cancelRestTimeout: (() => void) | null = null;
   let lastScheduleResult: 'scheduled' | 'failed' | null = null;
@@ -56,7 +60,7 @@ export function createRestAlerts({ services, store }: ControllerContext, checkCl
     clearRestTimeout();
     cancelRestTimeout = clock.setTimeout(() => {
       cancelRestTimeout = null;
-      checkClock();
+      correctClockChange();
     }, endsAtMs - clock.getNowMs());
     void scheduleAlert(endsAtMs);
   }
@@ -66,7 +70,7 @@ export function createRestAlerts({ services, store }: ControllerContext, checkCl
   }
 
   function rescheduleAlert(): void {
-    checkClock();
+    correctClockChange();
     const remainingMs = getRemainingRestMs(store.getState().activeWorkout, clock.getNowMs());
     if (isAlertPending() && remainingMs > 0) updateAlert();
   }
