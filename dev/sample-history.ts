@@ -2,6 +2,7 @@ import { MINUTE_MS } from '../src/domain/durations';
 import { type ExerciseId, getExercise } from '../src/domain/exercises';
 import { getLocalTime } from '../src/domain/local-time';
 import type { Workout, WorkoutSet } from '../src/domain/schemas';
+import { formatTimestamp } from '../src/domain/timestamps';
 
 interface PlannedExercise {
   id: ExerciseId;
@@ -125,9 +126,9 @@ function createWorkout(
       reps,
       weight,
       unit: 'kg',
-      startedAt: new Date(timeMs).toISOString(),
-      endedAt: new Date(endedAtMs).toISOString(),
-      lastRepAt: new Date(lastRepAtMs).toISOString(),
+      startedAt: formatTimestamp(timeMs),
+      endedAt: formatTimestamp(endedAtMs),
+      lastRepAt: formatTimestamp(lastRepAtMs),
       restSeconds: exercise.restSeconds,
       countMode: getExercise(exercise.id).countMode,
       edited: false,
@@ -138,9 +139,9 @@ function createWorkout(
   return {
     id: workoutId,
     status: 'saved',
-    startedAt: new Date(startedAtMs).toISOString(),
+    startedAt: formatTimestamp(startedAtMs),
     utcOffsetMinutes: options.utcOffsetMinutes,
-    endedAt: new Date(timeMs).toISOString(),
+    endedAt: formatTimestamp(timeMs),
     // One workout in five has a note.
     note: NOTES[getRandomInteger(NOTES.length * 5)] ?? null,
     restStartedAt: null,

@@ -15,6 +15,6 @@ export class BackupError extends Error {
     readonly userMessage: string,
     options?: ErrorOptions,
   ) {
-    super(`Cannot restore the backup file: ${reason}.`, options);
+    super(`Unusable backup file: ${reason}.`, options);
   }
 }

@@ -1,4 +1,5 @@
 import type { ExercisePreferences, Settings, Workout } from '../domain/schemas';
+import type { OutgoingFile } from '../services/file-sharing';
 import { BackupError } from './backup-error';
 import {
   BACKUP_FORMAT,
@@ -48,7 +49,11 @@ async function* enforceSizeLimit(chunks: AsyncIterable<string>): AsyncGenerator<
 
 /** Rejects with BackupError, and shares nothing, if the file would be too large to restore. */
 export function exportBackup(request: BackupRequest): Promise<ExportReport> {
-  return exportHistory(request, {
+  const shareFile = (file: OutgoingFile) =>
+    request.fileSharing.shareFile({ ...file, chunks: enforceSizeLimit(file.chunks) });
+  const limitedRequest = { ...request, fileSharing: { shareFile } };
+
+  return exportHistory(limitedRequest, {
     baseName: 'workout-backup',
     extension: 'json',
     mimeType: 'application/json',

@@ -8,7 +8,7 @@ import { BATCH_SIZE, type ProgressListener, yieldToEventLoop } from './progress'
 
 export interface ExportRequest {
   history: HistoryStore;
-  fileSharing: FileSharing;
+  fileSharing: Pick<FileSharing, 'shareFile'>;
   clock: Clock;
   onProgress: ProgressListener;
 }
@@ -27,8 +27,6 @@ interface ExportFormat {
   /** `workoutIndex` counts from 0 across the whole file. */
   formatWorkout(workout: Workout, workoutIndex: number): string;
   footer: string;
-  /** Wraps the file's chunks. If it throws, nothing is shared. */
-  checkChunks?(chunks: AsyncIterable<string>): AsyncIterable<string>;
 }
 
 async function* readPages(history: HistoryStore): AsyncGenerator<Workout[]> {
@@ -77,11 +75,10 @@ export async function exportHistory(
   }
 
   const localDate = getLocalTime(clock.getNowMs(), clock.getUtcOffsetMinutes()).format('YYYY-MM-DD');
-  const chunks = generateChunks();
   await fileSharing.shareFile({
     name: `${format.baseName}-${localDate}.${format.extension}`,
     mimeType: format.mimeType,
-    chunks: format.checkChunks?.(chunks) ?? chunks,
+    chunks: generateChunks(),
   });
   return report;
 }

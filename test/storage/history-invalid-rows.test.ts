@@ -1,5 +1,5 @@
 import {
-  createDailyWorkouts,
+  createWorkoutsFromSets,
   createHistoryFixture,
   getIds,
   listAllWorkouts,
@@ -11,7 +11,7 @@ const INVALIDATE_WORKOUT = "UPDATE workouts SET endedAt = 'yesterday' WHERE id =
 
 async function createDamagedFixture(damageSql) {
   const fixture = await createHistoryFixture(
-    createDailyWorkouts(
+    createWorkoutsFromSets(
       [{ weight: 60 }],
       [
         { id: 'heavy', weight: 100 },

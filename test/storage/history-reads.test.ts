@@ -1,5 +1,5 @@
 import { createWorkout } from '../builders';
-import { createDailyWorkouts, createHistoryFixture, getIds, listPages } from './storage-fixture';
+import { createWorkoutsFromSets, createHistoryFixture, getIds, listPages } from './storage-fixture';
 
 describe('listWorkouts', () => {
   it('returns one empty page for an empty history', async () => {
@@ -12,14 +12,14 @@ describe('listWorkouts', () => {
     ['newest-first', [['day-3', 'day-2'], ['day-1']]],
     ['oldest-first', [['day-1', 'day-2'], ['day-3']]],
   ])('pages %s, whatever the order of insertion', async (order, expectedIds) => {
-    const [first, second, third] = createDailyWorkouts([{}], [{}], [{}]);
+    const [first, second, third] = createWorkoutsFromSets([{}], [{}], [{}]);
     const { history } = await createHistoryFixture([second, third, first]);
 
     expect((await listPages(history, 2, order)).map(getIds)).toEqual(expectedIds);
   });
 
   it('gives a full last page no cursor', async () => {
-    const { history } = await createHistoryFixture(createDailyWorkouts([{}], [{}]));
+    const { history } = await createHistoryFixture(createWorkoutsFromSets([{}], [{}]));
 
     expect(await listPages(history, 2)).toHaveLength(1);
   });
@@ -31,7 +31,7 @@ describe('listWorkouts', () => {
   });
 
   it('continues from a cursor whose workout was deleted', async () => {
-    const { history } = await createHistoryFixture(createDailyWorkouts([{}], [{}]));
+    const { history } = await createHistoryFixture(createWorkoutsFromSets([{}], [{}]));
     const { nextCursor } = await history.listWorkouts({ cursor: null, limit: 1, order: 'newest-first' });
     await history.deleteWorkout(nextCursor.id);
 
@@ -69,7 +69,7 @@ describe('listDayTotals', () => {
   });
 
   it('includes both ends of the range and nothing outside it', async () => {
-    const { history } = await createHistoryFixture(createDailyWorkouts([{}], [{}], [{}], [{}]));
+    const { history } = await createHistoryFixture(createWorkoutsFromSets([{}], [{}], [{}], [{}]));
 
     const totals = await history.listDayTotals('2027-01-02', '2027-01-03');
 
@@ -92,7 +92,7 @@ describe('listDayTotals', () => {
 
 describe('getLastPerformances', () => {
   it("returns each exercise's sets from its own latest workout", async () => {
-    const [older, newer] = createDailyWorkouts([{ exerciseId: 'squat' }, {}], [{ reps: 7 }, { reps: 6 }]);
+    const [older, newer] = createWorkoutsFromSets([{ exerciseId: 'squat' }, {}], [{ reps: 7 }, { reps: 6 }]);
     const { history } = await createHistoryFixture([newer, older]);
 
     expect(await history.getLastPerformances()).toEqual({
@@ -103,7 +103,7 @@ describe('getLastPerformances', () => {
 
   it('ignores zero-rep sets', async () => {
     const { history } = await createHistoryFixture(
-      createDailyWorkouts([{ reps: 5 }, { reps: 0 }], [{ reps: 0 }]),
+      createWorkoutsFromSets([{ reps: 5 }, { reps: 0 }], [{ reps: 0 }]),
     );
 
     expect(await history.getLastPerformances()).toMatchObject({ 'bench-press': { sets: [{ reps: 5 }] } });

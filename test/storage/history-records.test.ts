@@ -1,7 +1,7 @@
-import { createDailyWorkouts, createHistoryFixture } from './storage-fixture';
+import { createWorkoutsFromSets, createHistoryFixture } from './storage-fixture';
 
 async function readRecords(...setLists) {
-  const { history } = await createHistoryFixture(createDailyWorkouts(...setLists));
+  const { history } = await createHistoryFixture(createWorkoutsFromSets(...setLists));
   return history.getRecords('bench-press');
 }
 
@@ -47,7 +47,7 @@ describe('stored records', () => {
 
   it('follow an edit', async () => {
     const { history } = await createHistoryFixture(
-      createDailyWorkouts([{ reps: 10 }], [{ id: 'typo', reps: 80 }]),
+      createWorkoutsFromSets([{ reps: 10 }], [{ id: 'typo', reps: 80 }]),
     );
 
     await history.editWorkout('day-2', { type: 'changeReps', setId: 'typo', reps: 8 });
@@ -56,7 +56,9 @@ describe('stored records', () => {
   });
 
   it('follow a deletion', async () => {
-    const { history } = await createHistoryFixture(createDailyWorkouts([{ weight: 60 }], [{ weight: 100 }]));
+    const { history } = await createHistoryFixture(
+      createWorkoutsFromSets([{ weight: 60 }], [{ weight: 100 }]),
+    );
 
     await history.deleteWorkout('day-2');
 
@@ -67,7 +69,7 @@ describe('stored records', () => {
 describe('record markers', () => {
   it("skip an exercise's first workout", async () => {
     const { history, workouts } = await createHistoryFixture(
-      createDailyWorkouts([{ weight: 60 }, { weight: 70 }]),
+      createWorkoutsFromSets([{ weight: 60 }, { weight: 70 }]),
     );
 
     expect(await history.findRecordWorkoutIds(workouts)).toEqual([]);
@@ -75,7 +77,7 @@ describe('record markers', () => {
 
   it('compare a page with the workouts before it and within it', async () => {
     const { history, workouts } = await createHistoryFixture(
-      createDailyWorkouts(...[70, 60, 65, 80, 75].map((weight) => [{ weight }])),
+      createWorkoutsFromSets(...[70, 60, 65, 80, 75].map((weight) => [{ weight }])),
     );
 
     expect(await history.findRecordWorkoutIds(workouts.slice(1))).toEqual(['day-4']);

@@ -1,7 +1,7 @@
 import { createSampleHistory } from '../../dev/sample-history';
 import { openHistoryStore } from '../../src/storage/open-history-store';
 import { createSet, createWorkout } from '../builders';
-import { createDailyWorkouts, createHistoryFixture, getIds, listAllWorkouts } from './storage-fixture';
+import { createWorkoutsFromSets, createHistoryFixture, getIds, listAllWorkouts } from './storage-fixture';
 
 const MANY_WORKOUTS = createSampleHistory({
   workoutCount: 250,
@@ -43,7 +43,7 @@ describe('insertWorkouts', () => {
 
   it('keeps both sets when two workouts use one set id', async () => {
     const { history, workouts } = await createHistoryFixture(
-      createDailyWorkouts([{ id: 'same' }], [{ id: 'same' }]),
+      createWorkoutsFromSets([{ id: 'same' }], [{ id: 'same' }]),
     );
 
     expect(await listAllWorkouts(history)).toEqual(workouts);
@@ -127,7 +127,7 @@ describe('editWorkout', () => {
 
 describe('deleteWorkout', () => {
   it('removes the rows of that workout only', async () => {
-    const { history, databases } = await createHistoryFixture(createDailyWorkouts([{}], [{}]));
+    const { history, databases } = await createHistoryFixture(createWorkoutsFromSets([{}], [{}]));
 
     await history.deleteWorkout('day-1');
 

@@ -55,7 +55,7 @@ export async function createHistoryFixture(workouts = [createWorkout()]) {
 }
 
 /** One workout for each list of sets, on consecutive days from 1 January 2027, with ids from "day-1". */
-export function createDailyWorkouts(...setLists) {
+export function createWorkoutsFromSets(...setLists) {
   return setLists.map((sets, index) =>
     createWorkout({
       id: `day-${index + 1}`,

@@ -14,34 +14,34 @@ import { createWorkout } from '../builders';
 import { weightArbitrary } from '../domain/arbitraries';
 import { createBackupText, createDailyWorkouts, createTransferFixture } from './transfer-fixture';
 
-const timestamp = fc
+const timestampArbitrary = fc
   .date({ min: new Date(0), max: new Date('2100-01-01'), noInvalidDate: true })
   .map((date) => date.toJSON());
-const weight = fc.option(weightArbitrary);
-const unit = fc.constantFrom(...WEIGHT_UNITS);
-const exerciseId = fc.constantFrom(...EXERCISE_IDS);
-const countMode = fc.constantFrom(...COUNT_MODES);
-const restSeconds = fc.integer({ min: MIN_REST_SECONDS, max: MAX_REST_SECONDS });
-const noteCharacter = fc.oneof(
+const nullableWeightArbitrary = fc.option(weightArbitrary);
+const unitArbitrary = fc.constantFrom(...WEIGHT_UNITS);
+const exerciseIdArbitrary = fc.constantFrom(...EXERCISE_IDS);
+const countModeArbitrary = fc.constantFrom(...COUNT_MODES);
+const restSecondsArbitrary = fc.integer({ min: MIN_REST_SECONDS, max: MAX_REST_SECONDS });
+const noteCharacterArbitrary = fc.oneof(
   fc.string({ unit: 'grapheme', minLength: 1, maxLength: 1 }),
   fc.constantFrom('"', '\\', '\n', '\r', '\t', '\u2028'),
 );
-const note = fc
-  .string({ unit: noteCharacter, maxLength: 60, size: 'max' })
+const noteArbitrary = fc
+  .string({ unit: noteCharacterArbitrary, maxLength: 60, size: 'max' })
   .filter((text) => text.length <= MAX_NOTE_LENGTH);
 
 const setArbitrary = fc.record({
   id: fc.uuid(),
-  exerciseId,
+  exerciseId: exerciseIdArbitrary,
   order: fc.nat(),
   reps: fc.nat(MAX_REPS),
-  weight,
-  unit,
-  startedAt: timestamp,
-  endedAt: timestamp,
-  lastRepAt: fc.option(timestamp),
-  restSeconds,
-  countMode,
+  weight: nullableWeightArbitrary,
+  unit: unitArbitrary,
+  startedAt: timestampArbitrary,
+  endedAt: timestampArbitrary,
+  lastRepAt: fc.option(timestampArbitrary),
+  restSeconds: restSecondsArbitrary,
+  countMode: countModeArbitrary,
   edited: fc.boolean(),
   hasSampleGap: fc.boolean(),
 });
@@ -49,10 +49,10 @@ const setArbitrary = fc.record({
 const workoutArbitrary = fc
   .record({
     id: fc.uuid(),
-    startedAt: timestamp,
+    startedAt: timestampArbitrary,
     utcOffsetMinutes: fc.integer({ min: -MAX_UTC_OFFSET_MINUTES, max: MAX_UTC_OFFSET_MINUTES }),
-    endedAt: fc.option(timestamp),
-    note: fc.option(note),
+    endedAt: fc.option(timestampArbitrary),
+    note: fc.option(noteArbitrary),
     sets: fc.uniqueArray(setArbitrary, { minLength: 1, selector: (set) => set.id }),
   })
   .map(createWorkout);
@@ -60,12 +60,20 @@ const workoutArbitrary = fc
 const dataArbitrary = fc.record({
   workouts: fc.uniqueArray(workoutArbitrary, { selector: (workout) => workout.id }),
   settings: fc.record({
-    unit,
+    unit: unitArbitrary,
     haptics: fc.boolean(),
     sound: fc.boolean(),
     sensitivity: fc.constantFrom(...SENSITIVITIES),
   }),
-  preferences: fc.array(fc.record({ exerciseId, restSeconds, lastWeight: weight, unit, countMode })),
+  preferences: fc.array(
+    fc.record({
+      exerciseId: exerciseIdArbitrary,
+      restSeconds: restSecondsArbitrary,
+      lastWeight: nullableWeightArbitrary,
+      unit: unitArbitrary,
+      countMode: countModeArbitrary,
+    }),
+  ),
 });
 
 it('restores any backup without loss', async () => {
