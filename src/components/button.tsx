@@ -1,4 +1,4 @@
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Icon, type IconName } from './icon';
 import { layout } from './layout';
@@ -26,6 +26,8 @@ export interface Action {
 
 interface ButtonProps extends Action {
   isLarge?: boolean;
+  /** A second line under the label. */
+  caption?: string;
   /** Shrinks the label to this width instead of wrapping it. */
   labelWidth?: number;
   style?: StyleProp<ViewStyle>;
@@ -38,6 +40,7 @@ export function Button({
   tone = 'primary',
   isDisabled,
   isLarge,
+  caption,
   labelWidth,
   style,
 }: ButtonProps) {
@@ -52,15 +55,16 @@ export function Button({
       style={[styles.button, sizeStyle, { backgroundColor }, style]}
     >
       {icon && <Icon name={icon} color={color} size={sizes.action} />}
-      <Text
-        variant={isLarge ? 'action' : 'label'}
-        color={color}
-        fitWidth={labelWidth}
-        isCentered
-        style={layout.shrink}
-      >
-        {label}
-      </Text>
+      <View style={layout.shrink}>
+        <Text variant={isLarge ? 'action' : 'label'} color={color} fitWidth={labelWidth} isCentered>
+          {label}
+        </Text>
+        {caption !== undefined && (
+          <Text variant="caption" color={color} fitWidth={labelWidth} isCentered>
+            {caption}
+          </Text>
+        )}
+      </View>
     </Touchable>
   );
 }
@@ -75,5 +79,5 @@ const styles = StyleSheet.create({
     borderRadius: 32,
   },
   large: { minHeight: 60 },
-  watch: { gap: 6, paddingHorizontal: 10 },
+  watch: { gap: 6, paddingHorizontal: 7 },
 });

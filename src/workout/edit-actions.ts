@@ -69,10 +69,8 @@ export function createEditActions(
     });
   }
 
-  async function deleteSet(set: WorkoutSet): Promise<boolean> {
-    const isDeleted = await (isActiveWorkout(set.workoutId) ? deleteActiveSet(set) : deleteSavedSet(set));
-    if (isDeleted) toast.show('Set deleted', 'success');
-    return isDeleted;
+  function deleteSet(set: WorkoutSet): Promise<boolean> {
+    return isActiveWorkout(set.workoutId) ? deleteActiveSet(set) : deleteSavedSet(set);
   }
 
   async function undoDeleteSet(): Promise<boolean> {

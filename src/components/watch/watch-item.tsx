@@ -29,7 +29,7 @@ function ScalingItem({ offset, contentHeight, onLayout, children }: WatchItemPro
     // Moving inwards by the height lost on that side keeps the gap to the next row.
     const translateY = (Math.sign(centerOffset) * itemFrame.height * (scale - 1)) / 2;
     return {
-      opacity: interpolate(edgeFraction, [0.55, 0.95, 1.05], [1, 0.45, 0], 'clamp'),
+      opacity: interpolate(edgeFraction, [0.55, 1], [1, 0.45], 'clamp'),
       transform: [{ translateY }, { scale }],
     };
   });

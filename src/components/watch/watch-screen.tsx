@@ -17,10 +17,9 @@ export interface WatchScreenProps extends WatchHeaderProps {
   firstPage?: ReactNode;
   hasEdgeRing?: boolean;
   children: ReactNode;
-  /** These three follow `children`, in this order. */
+  /** These two end the list, where a spin of the crown stops. */
   actionNotice?: ReactNode;
   mainAction?: Action;
-  lastRows?: ReactNode;
 }
 
 /** On a round screen, padding lets the first and last rows reach the centre. The list opens past the top padding. */
@@ -45,7 +44,6 @@ export function WatchScreen({
   children,
   actionNotice,
   mainAction,
-  lastRows,
   ...headerProps
 }: WatchScreenProps) {
   const notices = use(ScreenNoticesContext);
@@ -62,7 +60,6 @@ export function WatchScreen({
             <Button {...mainAction} isLarge />
           </WatchItem>
         )}
-        {lastRows}
       </WatchScrollView>
     </SwipeBack>
   );

@@ -1,7 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 
+import { useTheme } from '../../components/theme';
 import { getExercise } from '../../domain/exercises';
 import { getExerciseSets } from '../../domain/workout-queries';
+import { useServices } from '../../services/services-context';
 import { openRemovalConfirmation, goBack } from '../shared/navigation';
 import { useController, useDisplayUnit } from '../shared/runtime';
 import { useRetainedValue } from '../shared/use-retained-value';
@@ -11,6 +13,8 @@ import { createWeightControl } from '../weight/weight-control';
 /** `model` is undefined unless the route's `workoutId` and `setId` parameters name a set. */
 export function useEditSet() {
   const { setId } = useLocalSearchParams<{ setId?: string }>();
+  const { toast } = useServices();
+  const { isWatch } = useTheme();
   const controller = useController();
   const unit = useDisplayUnit();
   const { workout, isLoading, editWorkout } = useWorkout();
@@ -36,9 +40,11 @@ export function useEditSet() {
       goBack();
     },
 
-    onDelete() {
-      if (isLastSavedSet) openRemovalConfirmation(workout.id);
-      else void controller.deleteSet(set);
+    async onDelete() {
+      if (isLastSavedSet) return openRemovalConfirmation(workout.id);
+      const isWritten = await controller.deleteSet(set);
+      // On a watch the toast would cover Undo, and the page has the same words.
+      if (isWritten && !isWatch) toast.show('Set deleted', 'success');
     },
   };
   return { isLoading, model };

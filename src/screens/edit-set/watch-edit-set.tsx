@@ -21,7 +21,7 @@ function DeletedSetPage({ set, weight }: EditSetModel) {
   const canUndo = useWorkoutState((state) => state.deletedSet?.id === set.id);
   return (
     <SwipeBack onBack={goBack}>
-      <WatchPage title="Deleted" mainAction={{ label: 'Done', onPress: goBack }}>
+      <WatchPage title="Set deleted" mainAction={{ label: 'Done', onPress: goBack }}>
         <Text color="secondary">{formatSet(set, weight.unit)}</Text>
         <Button
           label="Undo"

@@ -57,7 +57,7 @@ export const PhoneHistoryRow = memo(function PhoneHistoryRow(row: HistoryRowMode
         label={joinLabel(date, name, subtitle, hasRecord && 'Record')}
         leading={<DateBlock date={startTime} />}
         trailing={hasRecord && <Icon name="record" color="warning" size={20} />}
-        hasChevron={!hasRecord}
+        hasChevron
         onPress={onPress}
       />
     </Section>

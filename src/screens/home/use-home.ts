@@ -10,7 +10,7 @@ import { useHasPassed } from '../shared/use-has-passed';
 import { useToday } from '../shared/use-today';
 
 function getForgottenDeadlineMs(workout: Workout | null): number {
-  return workout && workout.sets.length > 0 ? getForgottenAtMs(workout) : Infinity;
+  return workout ? getForgottenAtMs(workout) : Infinity;
 }
 
 function useWorkoutInProgress() {
@@ -23,11 +23,13 @@ function useWorkoutInProgress() {
     ({ activeWorkout }) =>
       activeWorkout && {
         id: activeWorkout.id,
+        hasSets: activeWorkout.sets.length > 0,
         startedAt: activeWorkout.startedAt,
         utcOffsetMinutes: activeWorkout.utcOffsetMinutes,
       },
   );
-  if (!header) return null;
+  // An idle workout without sets has nothing to save, and starts again with its first set.
+  if (!header || (isForgotten && !header.hasSets)) return null;
   return {
     ...header,
     sets,

@@ -31,11 +31,13 @@ function getHeadline({ workoutInProgress, lastWorkout, today }: HomeModel) {
 
 export function WatchHome(model: HomeModel) {
   const { systemNavigation } = useServices();
-  const { width, height } = useTheme();
+  const { width, height, isRound } = useTheme();
   const { workoutInProgress } = model;
   const restStatus = useRestStatus();
   const headline = getHeadline(model);
   const forgottenWorkout = workoutInProgress?.isForgotten ? workoutInProgress : undefined;
+  // Keeps the next row's text from showing in the narrow bottom of a round screen.
+  const buttonRowStyle = [layout.centeredRow, isRound && { marginBottom: height / 9 }];
   const pillProps = { labelWidth: width * 0.3, style: { width: width * 0.41 } };
 
   const header = (
@@ -53,7 +55,8 @@ export function WatchHome(model: HomeModel) {
   );
 
   return (
-    <WatchScreen firstPage={header} onBack={systemNavigation.exitApp}>
+    // The key returns the list to its top when a workout starts or ends.
+    <WatchScreen key={workoutInProgress?.id} firstPage={header} onBack={systemNavigation.exitApp}>
       <WatchItem>
         <Button
           {...model.mainAction}
@@ -64,12 +67,12 @@ export function WatchHome(model: HomeModel) {
       </WatchItem>
       <WatchItem>
         {forgottenWorkout ? (
-          <View style={layout.centeredRow}>
+          <View style={buttonRowStyle}>
             <Button {...pillProps} label="Save" tone="light" onPress={forgottenWorkout.onSave} />
             <RoundButton label="Discard" icon="delete" onPress={forgottenWorkout.onDiscard} />
           </View>
         ) : (
-          <View style={layout.centeredRow}>
+          <View style={buttonRowStyle}>
             <Button {...pillProps} label="History" tone="neutral" onPress={model.onOpenHistory} />
             <RoundButton label="Settings" icon="settings" onPress={model.onOpenSettings} />
           </View>

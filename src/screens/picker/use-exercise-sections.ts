@@ -8,6 +8,7 @@ import { useDisplayUnit, useEndedSets } from '../shared/runtime';
 import { useToday } from '../shared/use-today';
 
 const MAX_RECENT_COUNT = 3;
+const RECENT_DAY_NAMES = ['today', 'yesterday'];
 
 export interface ExerciseRowModel {
   exercise: Exercise;
@@ -29,7 +30,7 @@ export function useExerciseSections() {
     const performance = startedAt ? { sets, startedAt, utcOffsetMinutes } : performances?.[exercise.id];
     if (!performance) return { exercise };
     const day = getLocalStartTime(performance).startOf('day');
-    const date = day.isSame(today) ? 'today' : formatDate(day, today, 'D MMM');
+    const date = RECENT_DAY_NAMES[today.diff(day, 'day')] ?? formatDate(day, today, 'D MMM');
     return { exercise, lastTime: { topSet: formatTopSet(performance.sets, unit), date } };
   }
 

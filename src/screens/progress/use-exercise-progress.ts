@@ -32,7 +32,7 @@ function getChartPoints(points: ProgressPoint[], metric: Metric, unit: WeightUni
   return points
     .filter((point) => point[metric] > 0)
     .map((point) => ({
-      timeMs: getLocalStartTime(point).valueOf(),
+      timeMs: getLocalStartTime(point).startOf('day').valueOf(),
       value: getDisplayValue(point, metric, unit),
     }));
 }

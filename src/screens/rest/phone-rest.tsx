@@ -24,12 +24,12 @@ import { ALERT_DENIED_MESSAGE, type RestModel } from './use-rest';
 const FULL_TIMER_MIN_HEIGHT = 620;
 
 function FullTimer(model: RestModel) {
-  const { shorten, extend, finish } = model.actions;
+  const { shorten, extend, changeExercise } = model.actions;
   return (
     <View style={styles.timer}>
       <PhoneRestDial {...model} />
       <View style={[layout.row, layout.center]}>
-        {(model.isOver ? [finish] : [shorten, extend]).map((action) => (
+        {(model.isOver ? [changeExercise] : [shorten, extend]).map((action) => (
           <Button key={action.label} {...action} tone="neutral" style={styles.timerButton} />
         ))}
       </View>
@@ -68,7 +68,7 @@ export function PhoneRest(model: RestModel) {
           </Text>
         </View>
       }
-      barAction={isOver && !isShort ? undefined : { label: 'Finish', onPress: actions.finish.onPress }}
+      barAction={{ label: 'Finish', onPress: actions.finish.onPress }}
       mainAction={isOver ? nextSetAction : actions.skip}
     >
       {model.isAlertDenied && (
@@ -82,11 +82,11 @@ export function PhoneRest(model: RestModel) {
         set={set}
         onEdit={(edit) => controller.editWorkout(set.workoutId, edit)}
       />
-      <WeightCard title="Next set" isCompact field={weightField} />
+      <WeightCard title="Next weight" isCompact field={weightField} />
       <View style={[layout.centeredRow, styles.links]}>
-        <Button {...actions.changeExercise} tone="plain" />
+        {(!isOver || isShort) && <Button {...actions.changeExercise} tone="plain" />}
         <Button label="Edit set" icon="edit" tone="plain" onPress={() => openSetEditor(set)} />
-        {isOver && isShort && <Button {...actions.finish} tone="plain" />}
+        {isOver && <Button {...actions.finish} tone="plain" />}
       </View>
     </PhoneScreen>
   );

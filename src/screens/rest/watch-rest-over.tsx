@@ -36,6 +36,7 @@ export function WatchRestOver({ set, setNumber, marker, actions, endsAtMs, isTim
           <Button
             {...actions.nextSet}
             isLarge
+            caption={getExercise(set.exerciseId).name}
             labelWidth={width * 0.4}
             style={[layout.fill, { height: rowHeight }]}
           />
@@ -44,7 +45,7 @@ export function WatchRestOver({ set, setNumber, marker, actions, endsAtMs, isTim
       </WatchItem>
       <ActionRow {...actions.changeExercise} />
       <ActionRow {...actions.finish} />
-      <Section title={getExercise(set.exerciseId).name}>
+      <Section title="Last set">
         <SetRow set={set} setNumber={setNumber} marker={marker} onPress={() => openSetEditor(set)} />
       </Section>
     </WatchScreen>

@@ -62,9 +62,9 @@ export function DatabaseErrorScreen({ error, onRetry }: { error: DatabaseError; 
   return (
     <>
       {!(isWatch && isConfirming) && (
-        <Screen mainAction={{ label: 'Try again', onPress: onRetry }} lastRows={resetSection}>
+        <Screen mainAction={{ label: 'Try again', onPress: onRetry }}>
           <EmptyState {...getExplanation(error)} iconColor="warning" />
-          {!isWatch && resetSection}
+          {resetSection}
         </Screen>
       )}
       {isConfirming && (

@@ -1,12 +1,13 @@
 import { View } from 'react-native';
 
 import { Badge } from '../../components/badge';
+import { Button } from '../../components/button';
 import { layout } from '../../components/layout';
+import { Numeral } from '../../components/numeral';
 import { Card } from '../../components/phone/card';
 import { PhoneScreen } from '../../components/phone/phone-screen';
 import { SegmentedControl } from '../../components/phone/segmented-control';
 import { StepperCard } from '../../components/phone/stepper-card';
-import { Numeral } from '../../components/numeral';
 import { Text } from '../../components/text';
 import type { ExerciseId } from '../../domain/exercises';
 import { COUNT_MODE_OPTIONS } from '../shared/count-modes';
@@ -41,6 +42,7 @@ export function PhoneSetSetup({ exerciseId }: { exerciseId: ExerciseId }) {
       mainAction={{ ...model.mainAction, isDisabled: weightField.errorMessage !== undefined }}
     >
       <WeightCard title="Weight" field={weightField} />
+      {model.firstWeightAction && <Button {...model.firstWeightAction} tone="neutral" />}
       <StepperCard
         title="Rest"
         stepper={restTime.stepper}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../components/icon';
 import { layout } from '../../components/layout';
-import { ListRow } from '../../components/list-row';
+import { ActionRow, ListRow } from '../../components/list-row';
 import { Text } from '../../components/text';
 import { useTheme } from '../../components/theme';
 import { ValueTile } from '../../components/watch/value-tile';
@@ -47,6 +47,7 @@ export function WatchSetSetup({ exerciseId }: { exerciseId: ExerciseId }) {
 
   return (
     <WatchScreen firstPage={firstPage} onBack={goBack}>
+      {model.firstWeightAction && <ActionRow {...model.firstWeightAction} />}
       <ListRow
         title="Counting"
         subtitle={isTapOnly ? 'Tap only' : mode.label}

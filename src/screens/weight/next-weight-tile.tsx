@@ -16,7 +16,7 @@ export function NextWeightTile({
     <ValueTile
       {...size}
       label={`Weight, ${description}`}
-      value={text}
+      value={weight === null ? 'No' : text}
       caption={weight === null ? 'weight' : unit}
       onPress={() => openNextWeight(exerciseId)}
     />

@@ -15,12 +15,22 @@ import {
 } from '../shared/format';
 import { useDisplayUnit } from '../shared/runtime';
 
+/** Only a workout that was resumed hours later is this long. */
+const MAX_DISPLAYED_MINUTES = 300;
+
+function getDurationStat(workout: Workout) {
+  const minutes = getWholeMinutes(getDurationMs(workout));
+  if (minutes > MAX_DISPLAYED_MINUTES)
+    return { value: Math.round(minutes / 60), label: 'hours', shortLabel: 'h' };
+  return { value: minutes, label: pluralizeNoun('minute', minutes), shortLabel: 'min' };
+}
+
 export function WorkoutStats({ workout }: { workout: Workout }) {
   const { isWatch, width, cardContentWidth } = useTheme();
-  const minutes = getWholeMinutes(getDurationMs(workout));
+
   const setsLabel = pluralizeNoun('set', workout.sets.length);
   const stats = [
-    { value: minutes, label: pluralizeNoun('minute', minutes), shortLabel: 'min' },
+    getDurationStat(workout),
     { value: workout.sets.length, label: setsLabel, shortLabel: setsLabel },
     getWorkTotal(workout.sets, useDisplayUnit()),
   ];

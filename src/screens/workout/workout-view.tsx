@@ -74,16 +74,9 @@ export function WorkoutView({ workout, otherActions, ...actionProps }: WorkoutVi
       </Text>
     </View>
   );
-  const actionRows = otherActions.map((action) => <ActionRow key={action.label} {...action} />);
 
   return (
-    <Screen
-      {...actionProps}
-      title={isWatch ? watchTitle : name}
-      header={header}
-      onBack={goBack}
-      lastRows={actionRows}
-    >
+    <Screen {...actionProps} title={isWatch ? watchTitle : name} header={header} onBack={goBack}>
       {workout.sets.length > 0 ? (
         <WorkoutStats workout={workout} />
       ) : (
@@ -100,7 +93,9 @@ export function WorkoutView({ workout, otherActions, ...actionProps }: WorkoutVi
             onPress={() => router.navigate({ pathname: '/note', params: { workoutId: workout.id } })}
           />
         )}
-        {!isWatch && actionRows}
+        {otherActions.map((action) => (
+          <ActionRow key={action.label} {...action} />
+        ))}
       </Section>
     </Screen>
   );
