@@ -12,6 +12,9 @@ import {
 } from '../screens/app-fixture';
 import { getButton, listButtonLabels, openLink, pressButtons, runAction } from '../screens/interactions';
 
+const { fetch, XMLHttpRequest, WebSocket } = globalThis;
+afterEach(() => Object.assign(globalThis, { fetch, XMLHttpRequest, WebSocket }));
+
 describe.each(DISPLAYS)('acceptance checks on a $shape', (display) => {
   /** From Set Setup. A watch has its stepper on a page of its own. */
   async function stepRestTime(buttonName: string, stepCount: number) {

@@ -49,6 +49,15 @@ describe('a typed weight', () => {
     expect(getButton('Start set')).toBeDisabled();
   });
 
+  it('that is invalid disables Next set on Rest', async () => {
+    await createRestFixture(PHONE);
+    await pressButtons('Skip');
+
+    await typeText(WEIGHT_FIELD, '1000');
+
+    expect(getButton('Next set')).toBeDisabled();
+  });
+
   it('that is invalid leaves the earlier weight in effect, not its own valid prefix', async () => {
     await createWeightFixture(PHONE);
     await typeText(WEIGHT_FIELD, '1000');

@@ -30,13 +30,20 @@ describe.each(DISPLAYS)('on a $shape', (display) => {
       expect(screen.getByRole('timer')).toHaveTextContent('0:30');
     });
 
-    it('applies −15 s to the running rest only', async () => {
+    it('applies −15 s to the running rest', async () => {
       await createRestFixture(display);
 
       await pressButtons('−15 s');
+
       expect(screen.getByRole('timer')).toHaveTextContent('1:15');
+    });
+
+    it('does not apply −15 s to the next rest', async () => {
+      await createRestFixture(display);
+      await pressButtons('−15 s');
 
       await pressButtons('Skip', 'Next set', 'End set');
+
       expect(screen.getByRole('timer')).toHaveTextContent('1:30');
     });
 

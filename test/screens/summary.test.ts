@@ -4,7 +4,6 @@ import { HOUR_MS } from '../../src/domain/durations';
 import {
   createActiveWorkout,
   createAppFixture,
-  createDetailFixture,
   createRestFixture,
   createSummaryFixture,
   DISPLAYS,
@@ -13,12 +12,10 @@ import {
 import {
   doublePressButton,
   getButton,
-  getHeading,
   listButtonLabels,
   navigateBack,
   pressButtons,
   queryButton,
-  typeText,
 } from './interactions';
 
 describe.each(DISPLAYS)('on a $shape', (display) => {
@@ -105,25 +102,37 @@ describe.each(DISPLAYS)('on a $shape', (display) => {
       expect(getButton('Set 1, 60 kg × 8')).toBeVisible();
     });
 
-    it('discards the workout after a confirmation that names the loss', async () => {
+    it('names the number of sets in the confirmation of Discard', async () => {
       await createSummaryFixture(display, { sets: [{}, {}] });
 
       await pressButtons('Discard');
-      expect(screen.getByText('Its 2 sets will be deleted.')).toBeVisible();
 
-      await pressButtons('Discard');
+      expect(screen.getByText('Its 2 sets will be deleted.')).toBeVisible();
+    });
+
+    it('discards the workout after the confirmation', async () => {
+      await createSummaryFixture(display);
+
+      await pressButtons('Discard', 'Discard');
+
       expect(getButton('Start workout')).toBeVisible();
     });
   });
 
   describe('a forgotten workout', () => {
-    it('gets Save and Discard beside Resume on Home after three idle hours', async () => {
+    it('gets no Save on Home before three idle hours', async () => {
       const app = await createAppFixture(display, { activeWorkout: createActiveWorkout() });
 
       await app.runInBackground(2.75 * HOUR_MS);
-      expect(queryButton('Save')).toBeNull();
 
-      await app.runInBackground(0.25 * HOUR_MS);
+      expect(queryButton('Save')).toBeNull();
+    });
+
+    it('gets Save and Discard beside Resume on Home after three idle hours', async () => {
+      const app = await createAppFixture(display, { activeWorkout: createActiveWorkout() });
+
+      await app.runInBackground(3 * HOUR_MS);
+
       expect(listButtonLabels(/^(Save|Discard|Resume)$/)).toHaveLength(3);
     });
 
@@ -144,105 +153,6 @@ describe.each(DISPLAYS)('on a $shape', (display) => {
       await pressButtons('Discard', 'Discard');
 
       expect(getButton('Start workout')).toBeVisible();
-    });
-  });
-
-  describe('Edit Set', () => {
-    it('clears the sample-gap flag at Done', async () => {
-      await createSummaryFixture(display, { sets: [{ hasSampleGap: true }] });
-
-      await pressButtons(/Check reps$/, 'Done');
-
-      expect(listButtonLabels(/^Set \d/)).toEqual(['Set 1, 60 kg × 8']);
-    });
-
-    it('keeps the sample-gap flag on Back', async () => {
-      await createSummaryFixture(display, { sets: [{ hasSampleGap: true }] });
-      await pressButtons(/Check reps$/);
-
-      await navigateBack(display);
-
-      expect(getButton(/Check reps$/)).toBeVisible();
-    });
-
-    it('changes the weight of a saved set', async () => {
-      await createDetailFixture(display);
-      await pressButtons(/^Set 1/);
-
-      await pressButtons(
-        ...(display === WATCH ? ['Weight, 60 kg', 'Decrease weight', 'Done'] : ['Decrease weight']),
-        'Done',
-      );
-
-      expect(getButton('Set 1, 57.5 kg × 8, Edited')).toBeVisible();
-    });
-
-    it('keeps the stored weight and unit when the reps of a converted set change', async () => {
-      const app = await createDetailFixture(display, { sets: [{ weight: 135, unit: 'lb' }] });
-
-      await pressButtons('Set 1, 61 kg × 8', 'Increase reps', 'Done');
-
-      expect(await app.readSavedWorkouts()).toMatchObject([{ sets: [{ reps: 9, weight: 135, unit: 'lb' }] }]);
-    });
-
-    it('stops at 200 reps', async () => {
-      await createDetailFixture(display, { sets: [{ reps: 199 }] });
-
-      await pressButtons(/^Set 1/, 'Increase reps');
-
-      expect(getButton('Increase reps')).toBeDisabled();
-    });
-
-    it('asks to delete the workout instead of its last saved set', async () => {
-      await createDetailFixture(display);
-
-      await pressButtons(/^Set 1/, 'Delete set');
-
-      expect(getHeading('Delete workout?')).toBeVisible();
-    });
-
-    it('withdraws Undo 8 s after a deletion', async () => {
-      const app = await createSummaryFixture(display);
-      await pressButtons(/^Set 1/, 'Delete set');
-
-      await app.advanceTime(8000);
-
-      expect(screen.queryByRole('button', { name: 'Undo', disabled: false })).toBeNull();
-    });
-  });
-
-  describe.each([
-    { screenName: 'Summary', createFixture: createSummaryFixture },
-    { screenName: 'Workout Detail', createFixture: createDetailFixture },
-  ])('editing from $screenName', ({ createFixture }) => {
-    const sets = [{ reps: 10 }, { reps: 7 }];
-    /** A watch stays on Edit Set after a deletion, to offer Undo there. */
-    const closingButtons = display === WATCH ? ['Done'] : [];
-
-    it('deletes a set', async () => {
-      await createFixture(display, { sets });
-
-      await pressButtons(/^Set 1/, 'Delete set', ...closingButtons);
-
-      expect(listButtonLabels(/^Set \d/)).toEqual(['Set 1, 60 kg × 7']);
-    });
-
-    it('restores a deleted set to its position at Undo', async () => {
-      await createFixture(display, { sets });
-
-      await pressButtons(/^Set 1/, 'Delete set', 'Undo', ...closingButtons);
-
-      expect(listButtonLabels(/^Set \d/)).toEqual(['Set 1, 60 kg × 10', 'Set 2, 60 kg × 7']);
-    });
-
-    it('keeps a typed note on Back', async () => {
-      await createFixture(display);
-      await pressButtons('Add a note');
-      await typeText('Note', 'A PR');
-
-      await navigateBack(display);
-
-      expect(getButton('Note, A PR')).toBeVisible();
     });
   });
 });

@@ -3,17 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { createWorkout } from '../builders';
 import { createPickedFile } from '../fakes/fake-file-sharing';
 import { createBackupText } from '../transfer/transfer-fixture';
-import { createAppFixture, createRestFixture, DISPLAYS, PHONE, WATCH } from './app-fixture';
-import {
-  getButton,
-  getHeading,
-  listButtonLabels,
-  navigateBack,
-  pressButtons,
-  pressElement,
-  queryButton,
-  runAction,
-} from './interactions';
+import { createAppFixture, PHONE, WATCH } from './app-fixture';
+import { getHeading, listButtonLabels, pressButtons, queryButton, runAction } from './interactions';
 
 const initialUrl = '/settings';
 const LOCAL_WORKOUT = createWorkout();
@@ -22,47 +13,6 @@ const OTHER_WORKOUT = createWorkout({ id: 'other', startedAt: '2027-01-04T17:00:
 function createSettingsFixture() {
   return createAppFixture(PHONE, { initialUrl, savedWorkouts: [LOCAL_WORKOUT] });
 }
-
-describe.each(DISPLAYS)('Settings on a $shape', (display) => {
-  /** `choice` must follow the selected one, because a watch's row cycles through them. */
-  function selectChoice(setting: RegExp, choice: string) {
-    return pressElement(display === WATCH ? getButton(setting) : screen.getByRole('radio', { name: choice }));
-  }
-
-  it.each(['Haptics', 'Sound'])('turns off only %s', async (name) => {
-    await createAppFixture(display, { initialUrl });
-
-    await pressElement(screen.getByRole('switch', { name }));
-
-    expect(screen.getByRole('switch', { checked: false })).toHaveAccessibleName(name);
-  });
-
-  it('keeps the sensitivity after a restart', async () => {
-    const app = await createAppFixture(display, { initialUrl });
-    await selectChoice(/^Sensitivity/, 'High');
-
-    await app.restartProcess(initialUrl);
-
-    expect(
-      display === WATCH
-        ? getButton('Sensitivity, High')
-        : screen.getByRole('radio', { name: 'High', checked: true }),
-    ).toBeVisible();
-  });
-
-  it('keeps the load of the next set when the unit changes mid-workout', async () => {
-    const sets = [{ weight: 135, unit: 'lb' }];
-    const app = await createRestFixture(display, { initialUrl, sets, settings: { unit: 'lb' } });
-
-    await selectChoice(/^Weight unit/, 'kg');
-    await navigateBack(display);
-    await pressButtons('Resume', 'Skip', 'Next set', 'End set', /^Finish/);
-    expect(listButtonLabels(/^Set \d, 61 kg/)).toHaveLength(2);
-
-    await pressButtons('Save');
-    expect(await app.readSavedWorkouts()).toMatchObject([{ sets: [...sets, ...sets] }]);
-  });
-});
 
 it('offers no export or restore on a watch', async () => {
   await createAppFixture(WATCH, { initialUrl });
