@@ -148,6 +148,20 @@ describe('process death outside a set', () => {
   });
 });
 
+it('finishes the queued write of a rep when the app closes', async () => {
+  const app = await createWorkoutFixture();
+  await app.controller.startSet('leg-press');
+  void app.controller.correctReps(1);
+  // One microtask starts the first write, so the second is queued behind it.
+  await Promise.resolve();
+  void app.controller.correctReps(1);
+
+  await app.close();
+  await app.relaunch();
+
+  expect(app.getLastSet().reps).toBe(2);
+});
+
 describe('an interrupted Save', () => {
   async function failSecondWrite() {
     const app = await createRestFixture();

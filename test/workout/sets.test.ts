@@ -122,6 +122,16 @@ describe('battery use', () => {
     expect(countResources(app)).toEqual({ sensor: 0, gesture: 0, keepAwake: 0 });
   });
 
+  it('leaves no app-state subscription of a set after End set', async () => {
+    const app = await createWorkoutFixture();
+    const expectedSubscriberCount = app.appState.getSubscriberCount();
+    await app.controller.startSet('squat');
+
+    await app.controller.endSet();
+
+    expect(app.appState.getSubscriberCount()).toBe(expectedSubscriberCount);
+  });
+
   it('does not start the sensor for a set that ended during the availability check', async () => {
     const app = await createWorkoutFixture();
 
