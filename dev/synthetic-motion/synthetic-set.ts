@@ -18,7 +18,7 @@ export interface SyntheticSetOptions extends SensorOptions {
   repCount: number;
   /** Mean time in motion per rep. */
   repDurationMs?: number;
-  /** Share of the exercise's full range of motion that each rep covers. */
+  /** Fraction of the exercise's full range of motion that each rep covers. */
   rangeOfMotion?: number;
   /** A rest in the start position, after the rep numbered `afterRep` (from 1). */
   pause?: { afterRep: number; durationMs: number };
@@ -29,8 +29,8 @@ export interface SyntheticSetOptions extends SensorOptions {
 }
 
 /** Lifting takes a little less of a rep than lowering. */
-const CONCENTRIC_SHARE = 0.45;
-const INTER_REP_HOLD_SHARE = 0.1;
+const CONCENTRIC_FRACTION = 0.45;
+const INTER_REP_HOLD_FRACTION = 0.1;
 /** Faster reps merge into one oscillation, with no stop at either end. */
 const CONTINUOUS_BELOW_MS = 1500;
 const DURATION_VARIATION = 0.08;
@@ -79,15 +79,18 @@ function createReps(options: SyntheticSetOptions): MotionSegment[][] {
   const getRandom = createRandomGenerator(seed);
   const isContinuous = repDurationMs < CONTINUOUS_BELOW_MS;
   const getProgress = isContinuous ? getHarmonicProgress : getMinimumJerkProgress;
-  const holdShare = isContinuous ? 0 : INTER_REP_HOLD_SHARE;
+  const holdFraction = isContinuous ? 0 : INTER_REP_HOLD_FRACTION;
 
   return Array.from({ length: repCount }, (_, index): MotionSegment[] => {
     const durationMs = repDurationMs * (1 + DURATION_VARIATION * getRandom());
     const range = rangeOfMotion * (1 + RANGE_VARIATION * getRandom());
-    const concentricMs = durationMs * CONCENTRIC_SHARE * (index === repCount - 1 ? lastLiftSlowdown : 1);
-    const eccentricMs = durationMs * (1 - CONCENTRIC_SHARE);
+    const concentricMs = durationMs * CONCENTRIC_FRACTION * (index === repCount - 1 ? lastLiftSlowdown : 1);
+    const eccentricMs = durationMs * (1 - CONCENTRIC_FRACTION);
     return [
-      createHold(getPose(0), pause?.afterRep === index ? pause.durationMs : holdMs + durationMs * holdShare),
+      createHold(
+        getPose(0),
+        pause?.afterRep === index ? pause.durationMs : holdMs + durationMs * holdFraction,
+      ),
       {
         durationMs: isConcentricFirst ? concentricMs : eccentricMs,
         getPose: (fraction) => getPose(range * getProgress(fraction)),

@@ -13,7 +13,7 @@ export interface WristPose {
   rollDeg: number;
 }
 
-/** A span of motion. `fraction` is the elapsed share of `durationMs`, from 0 to 1. */
+/** A span of motion. `fraction` is the elapsed fraction of `durationMs`, from 0 to 1. */
 export interface MotionSegment {
   durationMs: number;
   getPose(fraction: number): WristPose;
@@ -27,6 +27,9 @@ export interface SensorOptions {
 }
 
 type Vector = readonly [number, number, number];
+type Trajectory = (timeMs: number) => WristPose;
+
+const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Distance from shoulder to wrist. */
 export const ARM_LENGTH_M = 0.58;
@@ -48,7 +51,7 @@ export function createPose(values: Partial<WristPose>): WristPose {
 }
 
 export function toRadians(degrees: number): number {
-  return (degrees * Math.PI) / 180;
+  return degrees * RADIANS_PER_DEGREE;
 }
 
 /** The minimum-jerk profile of a human reach: from 0 to 1, with no velocity or acceleration at either end. */
@@ -93,30 +96,36 @@ export function createRandomGenerator(seed: number): () => number {
 export function sampleMotion(segments: MotionSegment[], options: SensorOptions): MotionSample[] {
   const { sampleRateHz = 50, noiseG = 0.015, seed = 1 } = options;
   const getRandom = createRandomGenerator(seed);
+  const getPoseAt = createTrajectory(segments);
   const sampleCount = Math.floor((getTotalDurationMs(segments) * sampleRateHz) / 1000);
   return Array.from({ length: sampleCount }, (_, index) => {
     const t = Math.round((index * 1000) / sampleRateHz);
-    const [ax, ay, az] = rotateIntoWatchFrame(getSpecificForceG(segments, t), getPoseAt(segments, t));
+    const [ax, ay, az] = rotateIntoWatchFrame(getSpecificForceG(getPoseAt, t), getPoseAt(t));
     return { t, ax: ax + noiseG * getRandom(), ay: ay + noiseG * getRandom(), az: az + noiseG * getRandom() };
   });
 }
 
-function getPoseAt(segments: MotionSegment[], timeMs: number): WristPose {
-  let offsetMs = Math.max(timeMs, 0);
-  for (const [index, segment] of segments.entries()) {
-    if (offsetMs < segment.durationMs || index === segments.length - 1) {
-      return segment.getPose(Math.min(offsetMs / segment.durationMs, 1));
-    }
-    offsetMs -= segment.durationMs;
-  }
-  throw new RangeError('segments must not be empty.');
+function createTrajectory(segments: MotionSegment[]): Trajectory {
+  let elapsedMs = 0;
+  const spans = segments.map((segment) => {
+    const startMs = elapsedMs;
+    elapsedMs += segment.durationMs;
+    return { segment, startMs, endMs: elapsedMs };
+  });
+  return (timeMs) => {
+    const span = spans.find(({ endMs }) => timeMs < endMs) ?? spans.at(-1);
+    if (!span) throw new RangeError('segments must not be empty.');
+    const fraction = (timeMs - span.startMs) / span.segment.durationMs;
+    if (fraction < 0) return span.segment.getPose(0);
+    return span.segment.getPose(fraction < 1 ? fraction : 1);
+  };
 }
 
 /** What an accelerometer measures, in the room's frame: the wrist's acceleration plus 1 g upwards. */
-function getSpecificForceG(segments: MotionSegment[], timeMs: number): Vector {
-  const previous = getPoseAt(segments, timeMs - DIFFERENCE_STEP_MS);
-  const current = getPoseAt(segments, timeMs);
-  const next = getPoseAt(segments, timeMs + DIFFERENCE_STEP_MS);
+function getSpecificForceG(getPoseAt: Trajectory, timeMs: number): Vector {
+  const previous = getPoseAt(timeMs - DIFFERENCE_STEP_MS);
+  const current = getPoseAt(timeMs);
+  const next = getPoseAt(timeMs + DIFFERENCE_STEP_MS);
   const getAccelerationG = (key: keyof WristPose) =>
     (previous[key] - 2 * current[key] + next[key]) / (DIFFERENCE_STEP_MS / 1000) ** 2 / GRAVITY_M_PER_S2;
   return [getAccelerationG('forwardM'), getAccelerationG('sidewaysM'), getAccelerationG('heightM') + 1];

@@ -26,7 +26,8 @@ export interface MotionProfile extends SignalDefinition {
   maxForearmTilt: number;
   /** The roughness of a controlled stroke, in g per unit of speed. */
   roughnessPerSpeed: number;
-  /** A straight stroke from rest to rest averages 1 g. Far more is the centripetal acceleration of a swing. */
+  /** How far, in radians, the orientation differs between two similar strokes that do not turn the wrist. */
+  orientationToleranceRad: number;
   maxMeanAccelerationG: number;
   /** The least time between two reps. */
   minRepMs: number;
@@ -35,28 +36,35 @@ export interface MotionProfile extends SignalDefinition {
 /** Factors on every threshold, in the ratio 0.15 : 0.25 : 0.35. */
 export const THRESHOLD_SCALES: Record<Sensitivity, number> = { high: 0.6, normal: 1, low: 1.4 };
 
+/** About 4°: a loaded bar or handle holds the wrist steady. */
+const ORIENTATION_TOLERANCE_RAD = 0.077;
+/** A straight stroke from rest to rest averages 1 g. Far more is the centripetal acceleration of a swing. */
+const MAX_STRAIGHT_STROKE_G = 1.7;
+
 const PRESS: MotionProfile = {
   ...VERTICAL_SIGNAL,
   liftDirection: 1,
   startsWithLift: true,
-  fullAmplitude: 0.18,
+  fullAmplitude: 0.2,
   minForearmTilt: 0.8,
   maxForearmTilt: 1,
   roughnessPerSpeed: 0.18,
-  maxMeanAccelerationG: 1.7,
+  orientationToleranceRad: ORIENTATION_TOLERANCE_RAD,
+  maxMeanAccelerationG: MAX_STRAIGHT_STROKE_G,
   minRepMs: 600,
 };
 
-const WHOLE_BODY_LIFT: MotionProfile = { ...PRESS, fullAmplitude: 0.26, minRepMs: 800 };
+const WHOLE_BODY_LIFT: MotionProfile = { ...PRESS, fullAmplitude: 0.25, minRepMs: 800 };
 
 const RAISE: MotionProfile = {
   ...TILT_SIGNAL,
   startsWithLift: true,
   startsHanging: true,
-  fullAmplitude: 0.4,
+  fullAmplitude: 0.42,
   minForearmTilt: 0,
   maxForearmTilt: 1,
-  roughnessPerSpeed: 0.06,
+  roughnessPerSpeed: 0.065,
+  orientationToleranceRad: ORIENTATION_TOLERANCE_RAD,
   maxMeanAccelerationG: Infinity,
   minRepMs: 600,
 };
@@ -65,11 +73,13 @@ function createHorizontalProfile(axis: keyof Vector): MotionProfile {
   return {
     ...defineHorizontalSignal(axis),
     startsWithLift: true,
-    fullAmplitude: 0.45,
+    fullAmplitude: 0.46,
     minForearmTilt: 0,
     maxForearmTilt: 0.3,
-    roughnessPerSpeed: 0.21,
-    maxMeanAccelerationG: 1.7,
+    roughnessPerSpeed: 0.11,
+    // The machine guides the wrist.
+    orientationToleranceRad: 0.05,
+    maxMeanAccelerationG: MAX_STRAIGHT_STROKE_G,
     minRepMs: 700,
   };
 }
@@ -78,18 +88,27 @@ function createHorizontalProfile(axis: keyof Vector): MotionProfile {
 const MOTION_PROFILES: Record<ExerciseId, MotionProfile[]> = {
   'bench-press': [{ ...PRESS, startsWithLift: false }],
   // An inclined or a flat machine.
-  'chest-press': [{ ...PRESS, fullAmplitude: 0.26, minForearmTilt: 0.6 }, createHorizontalProfile('x')],
+  'chest-press': [{ ...PRESS, fullAmplitude: 0.25, minForearmTilt: 0.6 }, createHorizontalProfile('x')],
   // Palms inward on handles or upright pads, or palms down.
   'pec-deck-fly': [{ ...createHorizontalProfile('z'), maxForearmTilt: 1 }, createHorizontalProfile('y')],
+  // A bar on a cable or a band sways.
   'lat-pulldown': [
-    { ...PRESS, liftDirection: -1, fullAmplitude: 0.37, minForearmTilt: 0, roughnessPerSpeed: 0.29 },
+    {
+      ...PRESS,
+      liftDirection: -1,
+      fullAmplitude: 0.32,
+      minForearmTilt: 0,
+      roughnessPerSpeed: 0.23,
+      orientationToleranceRad: 0.12,
+    },
   ],
-  'seated-row': [createHorizontalProfile('x')],
+  // The forearm stays near level and tilts less than in a raise.
+  'seated-row': [{ ...RAISE, startsHanging: false, startSpeed: 0.2, maxForearmTilt: 0.3 }],
   'linear-row': [{ ...PRESS, endsBentOver: true }],
   'overhead-press': [PRESS],
   'lateral-raise': [RAISE],
   'front-raise': [RAISE],
-  'bicep-curl': [{ ...RAISE, fullAmplitude: 0.97 }],
+  'bicep-curl': [{ ...RAISE, fullAmplitude: 0.92, roughnessPerSpeed: 0.055 }],
   deadlift: [{ ...WHOLE_BODY_LIFT, endsBentOver: true }],
   squat: [{ ...WHOLE_BODY_LIFT, startsWithLift: false, minForearmTilt: 0 }],
   // The wrist is still in the leg machines.

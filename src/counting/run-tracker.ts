@@ -1,17 +1,21 @@
 import type { MotionProfile } from './motion-profiles';
 import type { Direction, Stroke } from './stroke-detector';
-import { createCandidate, scoreFirstStroke, scoreNextStroke, type Candidate } from './stroke-scores';
+import {
+  createCandidate,
+  isWalkingStep,
+  scoreFirstStroke,
+  scoreNextStroke,
+  type Candidate,
+  type StrokeHistory,
+} from './stroke-scores';
 
 /** A hypothesis about which strokes are the set: a subsequence of them with alternating directions. */
-export interface Run {
+export interface Run extends StrokeHistory {
   score: number;
-  liftDirection: Direction;
   liftCount: number;
-  /** The last RECENT_STROKE_COUNT strokes, newest first. */
-  recentStrokes: [Stroke, ...Stroke[]];
 }
 
-export interface RunTracker {
+interface RunTracker {
   addStroke(stroke: Stroke): void;
   /** The best run that ends with a complete rep. */
   getLiveRun(): Run | undefined;
@@ -19,16 +23,20 @@ export interface RunTracker {
   getFinalRun(): Run | undefined;
 }
 
-/** Enough for scoring, and to time four reps that are confirmed at once. It keeps memory constant. */
-const RECENT_STROKE_COUNT = 8;
+/** Enough for scoring, and to time three reps that are confirmed at once. It keeps memory constant. */
+const RECENT_STROKE_COUNT = 6;
 /** A run other than the best is dropped when this many candidates have followed its last stroke. */
 const MAX_RUN_AGE = 3;
+/** It is also dropped this long after its last stroke, so that occasional gestures never add up. */
+const RUN_TIMEOUT_MS = 15_000;
+/** A run this many points behind a fresh start, or another with the same last stroke, cannot catch up. */
+const BEAM_WIDTH = 4;
 /** Points for starting with the second half of a rep, as a dumbbell bench press does. */
 const PARTIAL_FIRST_REP_COST = 1.1;
 /** Points for ending with the first half of a rep. */
-const PARTIAL_LAST_REP_COST = 1;
+const PARTIAL_LAST_REP_COST = 1.4;
 /** The same where that half may be the lifter standing up. */
-const BENT_OVER_PARTIAL_LAST_REP_COST = 1.8;
+const BENT_OVER_PARTIAL_LAST_REP_COST = 1.6;
 
 /** Returns the run with the higher score, and `first` on a tie. */
 export function selectBetterRun(first: Run | undefined, second: Run | undefined): Run | undefined {
@@ -40,6 +48,7 @@ export function createRunTracker(profile: MotionProfile): RunTracker {
   const partialLastRepCost = profile.endsBentOver ? BENT_OVER_PARTIAL_LAST_REP_COST : PARTIAL_LAST_REP_COST;
   /** The runs that end in each of the last MAX_RUN_AGE candidates. */
   let beam: Run[][] = [];
+  const lastStrokes = new Map<Direction, Stroke>();
   let liveRun: Run | undefined;
   let partialRun: Run | undefined;
 
@@ -58,10 +67,11 @@ export function createRunTracker(profile: MotionProfile): RunTracker {
     return stroke.direction !== recentStrokes[0].direction && !isTooSoon;
   }
 
-  function extendRun({ score, liftDirection, liftCount, recentStrokes }: Run, candidate: Candidate): Run {
+  function extendRun(run: Run, candidate: Candidate): Run {
+    const { score, liftDirection, liftCount, recentStrokes } = run;
     const { stroke } = candidate;
     return {
-      score: score + scoreNextStroke(candidate, recentStrokes),
+      score: score + scoreNextStroke(candidate, run, profile),
       liftDirection,
       liftCount: stroke.direction === liftDirection ? liftCount + 1 : liftCount,
       recentStrokes: [stroke, ...recentStrokes.slice(0, RECENT_STROKE_COUNT - 1)],
@@ -69,6 +79,7 @@ export function createRunTracker(profile: MotionProfile): RunTracker {
   }
 
   function updateBestRuns(run: Run): void {
+    if (run.score <= 0) return;
     const endsWithLift = run.recentStrokes[0].direction === run.liftDirection;
     if (endsWithLift === profile.startsWithLift) partialRun = selectBetterRun(partialRun, run);
     else liveRun = selectBetterRun(liveRun, run);
@@ -80,20 +91,31 @@ export function createRunTracker(profile: MotionProfile): RunTracker {
     return !run || beam.some((group) => group.includes(run)) ? beam : [[run], ...beam];
   }
 
+  function addCandidate(candidate: Candidate): void {
+    const minEndMs = candidate.stroke.startMs - RUN_TIMEOUT_MS;
+    beam = beam.filter((group) => group.some((run) => run.recentStrokes[0].endMs > minEndMs));
+    const bestExtensions = getExtensibleGroups().flatMap(
+      (group) =>
+        group
+          .filter((run) => canExtendRun(run, candidate.stroke))
+          .map((run) => extendRun(run, candidate))
+          .reduce(selectBetterRun, undefined) ?? [],
+    );
+    const runs = [startRun(candidate)].concat(bestExtensions);
+    const minScore = runs.reduce((maxScore, { score }) => Math.max(maxScore, score), 0) - BEAM_WIDTH;
+    const newRuns = runs.filter(({ score }) => score > minScore);
+    newRuns.forEach(updateBestRuns);
+    beam.push(newRuns);
+    if (beam.length > MAX_RUN_AGE) beam.shift();
+  }
+
   return {
     addStroke(stroke) {
       const candidate = createCandidate(stroke, profile);
       if (!candidate) return;
-      const newRuns = [startRun(candidate)];
-      for (const group of getExtensibleGroups()) {
-        let bestRun: Run | undefined;
-        for (const run of group) {
-          if (canExtendRun(run, stroke)) bestRun = selectBetterRun(bestRun, extendRun(run, candidate));
-        }
-        if (bestRun) newRuns.push(bestRun);
-      }
-      newRuns.forEach(updateBestRuns);
-      beam = [...beam, newRuns].slice(-MAX_RUN_AGE);
+      const repeated = lastStrokes.get(stroke.direction);
+      lastStrokes.set(stroke.direction, stroke);
+      if (!repeated || !isWalkingStep(stroke, repeated)) addCandidate(candidate);
     },
     getLiveRun: () => liveRun,
     getFinalRun: () =>

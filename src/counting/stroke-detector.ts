@@ -1,5 +1,5 @@
 import type { Frame } from './frame-filter';
-import { FRAME_MS, FRAME_S } from './resampler';
+import { FRAME_MS, FRAME_SECONDS } from './resampler';
 import { getDistance, getLength, getUnitVector, type Vector } from './vector';
 import type { VelocityListener } from './velocity-smoother';
 
@@ -20,105 +20,87 @@ export interface Stroke {
   startOrientation: Vector;
   meanOrientation: Vector;
   endOrientation: Vector;
-  /** The distance from the start orientation through the mean one to the end one. */
+  /** Radians from the start orientation through the mean one to the end one. */
   orientationChange: number;
-}
-
-/** The sums over a stroke in progress. All but `speed` are weighted by speed. */
-interface StrokeSums extends Vector {
-  direction: Direction;
-  firstFrame: Frame;
-  lastFrame: Frame;
-  peakSpeed: number;
-  speed: number;
-  squaredSpeed: number;
-  timeMs: number;
-  roughnessG: number;
 }
 
 /** The hand is still leaving the Start set button. */
 const IGNORED_START_MS = 1000;
-/** Hysteresis: a stroke ends below this share of `startSpeed`. */
-const END_SHARE_OF_START_SPEED = 0.5;
-/** A stroke also ends below this share of its peak speed, so that residual drift does not prolong it. */
-const END_SHARE_OF_PEAK_SPEED = 0.26;
+/** Hysteresis: a stroke ends below this fraction of `startSpeed`. */
+const END_FRACTION_OF_START_SPEED = 0.5;
+/** A stroke also ends below this fraction of its peak speed, so that residual drift does not prolong it. */
+const END_FRACTION_OF_PEAK_SPEED = 0.2;
+/** Smaller movements are below every profile's minimum, and are not reported. */
+const MIN_AMPLITUDE = 0.025;
 
 /** Splits a velocity signal into strokes. */
 export function createStrokeDetector(
   startSpeed: number,
   onStroke: (stroke: Stroke) => void,
 ): { addVelocity: VelocityListener; flush(): void } {
-  let sums: StrokeSums | undefined;
+  /** Defined while a stroke is in progress. */
+  let firstFrame: Frame | undefined;
+  let lastFrame: Frame;
+  let direction: Direction = 1;
+  let peakSpeed = 0;
+  let speedSum = 0;
+  // These sums are weighted by speed.
+  let [squaredSpeedSum, timeSum, roughnessSum] = [0, 0, 0];
+  let [xSum, ySum, zSum] = [0, 0, 0];
+
+  function startStroke(velocity: number, frame: Frame): void {
+    firstFrame = frame;
+    direction = velocity > 0 ? 1 : -1;
+    peakSpeed = speedSum = squaredSpeedSum = timeSum = roughnessSum = xSum = ySum = zSum = 0;
+  }
+
+  function extendStroke(speed: number, frame: Frame): void {
+    if (speed > peakSpeed) peakSpeed = speed;
+    speedSum += speed;
+    squaredSpeedSum += speed * speed;
+    timeSum += speed * frame.timeMs;
+    roughnessSum += speed * frame.roughnessG;
+    xSum += speed * frame.x;
+    ySum += speed * frame.y;
+    zSum += speed * frame.z;
+  }
 
   function endStroke(): void {
-    if (sums) onStroke(describeStroke(sums));
-    sums = undefined;
+    if (firstFrame && speedSum * FRAME_SECONDS > MIN_AMPLITUDE) onStroke(describeStroke(firstFrame));
+    firstFrame = undefined;
   }
 
-  function hasEnded({ direction, peakSpeed }: StrokeSums, velocity: number): boolean {
-    const speed = velocity * direction;
-    return speed < startSpeed * END_SHARE_OF_START_SPEED || speed < peakSpeed * END_SHARE_OF_PEAK_SPEED;
+  function describeStroke(startFrame: Frame): Stroke {
+    const startOrientation = getUnitVector(startFrame);
+    const meanOrientation = getUnitVector({ x: xSum, y: ySum, z: zSum });
+    const endOrientation = getUnitVector(lastFrame);
+    return {
+      direction,
+      startMs: startFrame.timeMs - FRAME_MS,
+      centerMs: timeSum / speedSum,
+      endMs: lastFrame.timeMs,
+      amplitude: speedSum * FRAME_SECONDS,
+      meanSpeed: squaredSpeedSum / speedSum,
+      meanRoughnessG: roughnessSum / speedSum,
+      meanAccelerationG: getLength(xSum, ySum, zSum) / speedSum,
+      startOrientation,
+      meanOrientation,
+      endOrientation,
+      orientationChange:
+        getDistance(startOrientation, meanOrientation) + getDistance(meanOrientation, endOrientation),
+    };
   }
 
+  const minSpeed = startSpeed * END_FRACTION_OF_START_SPEED;
   return {
     addVelocity(velocity, frame) {
-      if (sums) {
-        sums.lastFrame = frame;
-        if (hasEnded(sums, velocity)) endStroke();
-      }
-      if (!sums && frame.timeMs >= IGNORED_START_MS && Math.abs(velocity) > startSpeed) {
-        sums = createSums(velocity > 0 ? 1 : -1, frame);
-      }
-      if (sums) addToSums(sums, velocity * sums.direction, frame);
+      lastFrame = frame;
+      const speed = velocity * direction;
+      if (firstFrame && (speed < minSpeed || speed < peakSpeed * END_FRACTION_OF_PEAK_SPEED)) endStroke();
+      const isMoving = velocity > startSpeed || velocity < -startSpeed;
+      if (!firstFrame && isMoving && frame.timeMs >= IGNORED_START_MS) startStroke(velocity, frame);
+      if (firstFrame) extendStroke(velocity * direction, frame);
     },
     flush: endStroke,
-  };
-}
-
-function createSums(direction: Direction, frame: Frame): StrokeSums {
-  return {
-    direction,
-    firstFrame: frame,
-    lastFrame: frame,
-    peakSpeed: 0,
-    speed: 0,
-    squaredSpeed: 0,
-    timeMs: 0,
-    roughnessG: 0,
-    x: 0,
-    y: 0,
-    z: 0,
-  };
-}
-
-function addToSums(sums: StrokeSums, speed: number, frame: Frame): void {
-  if (speed > sums.peakSpeed) sums.peakSpeed = speed;
-  sums.speed += speed;
-  sums.squaredSpeed += speed * speed;
-  sums.timeMs += speed * frame.timeMs;
-  sums.roughnessG += speed * frame.roughnessG;
-  sums.x += speed * frame.x;
-  sums.y += speed * frame.y;
-  sums.z += speed * frame.z;
-}
-
-function describeStroke(sums: StrokeSums): Stroke {
-  const startOrientation = getUnitVector(sums.firstFrame);
-  const meanOrientation = getUnitVector(sums);
-  const endOrientation = getUnitVector(sums.lastFrame);
-  return {
-    direction: sums.direction,
-    startMs: sums.firstFrame.timeMs - FRAME_MS,
-    centerMs: sums.timeMs / sums.speed,
-    endMs: sums.lastFrame.timeMs,
-    amplitude: sums.speed * FRAME_S,
-    meanSpeed: sums.squaredSpeed / sums.speed,
-    meanRoughnessG: sums.roughnessG / sums.speed,
-    meanAccelerationG: getLength(sums) / sums.speed,
-    startOrientation,
-    meanOrientation,
-    endOrientation,
-    orientationChange:
-      getDistance(startOrientation, meanOrientation) + getDistance(meanOrientation, endOrientation),
   };
 }

@@ -57,7 +57,8 @@ function connectStages(channels: StrokeChannel[]): StrokePipeline {
     return { velocitySignal: signal.createSignal(detector.addVelocity), detector };
   });
   const filterFrame = createFrameFilter((frame) => {
-    for (const { velocitySignal } of branches) velocitySignal.addFrame(frame);
+    // Indexed, because creating an iterator for every frame is slow on Hermes.
+    for (let index = 0; index < branches.length; index += 1) branches[index]?.velocitySignal.addFrame(frame);
   });
   return {
     addSample: createResampler(filterFrame),

@@ -5,19 +5,16 @@ export interface Vector {
   z: number;
 }
 
-export function getLength({ x, y, z }: Vector): number {
+export function getLength(x: number, y: number, z: number): number {
   return Math.sqrt(x * x + y * y + z * z);
 }
 
-export function getUnitVector(vector: Vector): Vector {
-  const length = getLength(vector) || 1;
-  return { x: vector.x / length, y: vector.y / length, z: vector.z / length };
+export function getUnitVector({ x, y, z }: Vector): Vector {
+  const length = getLength(x, y, z) || 1;
+  return { x: x / length, y: y / length, z: z / length };
 }
 
 /** Between unit vectors, the distance is close to their angle in radians. */
 export function getDistance(first: Vector, second: Vector): number {
-  const x = first.x - second.x;
-  const y = first.y - second.y;
-  const z = first.z - second.z;
-  return Math.sqrt(x * x + y * y + z * z);
+  return getLength(first.x - second.x, first.y - second.y, first.z - second.z);
 }

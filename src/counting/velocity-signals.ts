@@ -1,5 +1,5 @@
 import { getLowPassGain } from './frame-filter';
-import { FRAME_S } from './resampler';
+import { FRAME_SECONDS } from './resampler';
 import type { Vector } from './vector';
 import {
   createVelocitySmoother,
@@ -15,37 +15,42 @@ export interface SignalDefinition {
   startSpeed: number;
 }
 
+// The noise densities and start speeds below are fitted to the tuning recordings of docs/counting.md, and
+// the horizontal ones to synthetic sets. More noise removes drift sooner, but shrinks slow strokes.
+
 /** The magnitude less 1 g is the vertical acceleration, however the watch is worn. */
 const VERTICAL_MODEL: IntegrationModel = {
   getAccelerationG: (frame) => frame.magnitudeG,
   getInitialBiasG: () => 1,
   // A turning wrist adds centripetal acceleration to the magnitude.
-  getVelocityNoise: ({ rotation }) => 0.021 + 16 * rotation * rotation,
-  getBiasNoise: () => 0.0056,
+  getVelocityNoise: ({ rotation }) => 0.033 + 5.6 * rotation * rotation,
+  getBiasNoise: () => 0.0072,
 };
 
 /** Two passes of this filter precede the tilt's derivative, which amplifies noise. */
-const TILT_GAIN = getLowPassGain(1.9);
+const TILT_GAIN = getLowPassGain(2);
+/** Acceleration along the forearm beyond this is centripetal, and would split the strokes of a fast raise. */
+const MAX_TILT_G = 1.2;
 
 /** Upward velocity of the wrist. */
 export const VERTICAL_SIGNAL: SignalDefinition = {
   createSignal: (onVelocity) => createVelocitySmoother(VERTICAL_MODEL, onVelocity),
-  startSpeed: 0.037,
+  startSpeed: 0.04,
 };
 
 /** Rate of change of the acceleration along the forearm, which is mostly gravity. */
-export const TILT_SIGNAL: SignalDefinition = { createSignal: createTiltSignal, startSpeed: 0.23 };
+export const TILT_SIGNAL: SignalDefinition = { createSignal: createTiltSignal, startSpeed: 0.3 };
 
 /** Velocity along an axis of the watch that stays level during the exercise. */
 export function defineHorizontalSignal(axis: keyof Vector): SignalDefinition {
   const model: IntegrationModel = {
     getAccelerationG: (frame) => frame[axis],
     getInitialBiasG: (frame) => frame[axis],
-    getVelocityNoise: () => 0.072,
-    // A turning wrist changes the share of gravity on this axis.
-    getBiasNoise: ({ rotation }) => 0.039 + 1400 * rotation * rotation,
+    getVelocityNoise: () => 0.1,
+    // A turning wrist changes the fraction of gravity on this axis.
+    getBiasNoise: ({ rotation }) => 0.01 + 200 * rotation * rotation,
   };
-  return { createSignal: (onVelocity) => createVelocitySmoother(model, onVelocity), startSpeed: 0.085 };
+  return { createSignal: (onVelocity) => createVelocitySmoother(model, onVelocity), startSpeed: 0.1 };
 }
 
 function createTiltSignal(onVelocity: VelocityListener): VelocitySignal {
@@ -53,12 +58,13 @@ function createTiltSignal(onVelocity: VelocityListener): VelocitySignal {
   let secondPassG: number | undefined;
   return {
     addFrame(frame) {
-      firstPassG ??= frame.x;
-      secondPassG ??= frame.x;
-      firstPassG += (frame.x - firstPassG) * TILT_GAIN;
+      const tiltG = Math.max(-MAX_TILT_G, Math.min(MAX_TILT_G, frame.x));
+      firstPassG ??= tiltG;
+      secondPassG ??= tiltG;
+      firstPassG += (tiltG - firstPassG) * TILT_GAIN;
       const stepG = (firstPassG - secondPassG) * TILT_GAIN;
       secondPassG += stepG;
-      onVelocity(stepG / FRAME_S, frame);
+      onVelocity(stepG / FRAME_SECONDS, frame);
     },
     flush() {
       // No frame is delayed.
