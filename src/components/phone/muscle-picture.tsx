@@ -39,14 +39,16 @@ export const MuscleMap = memo(function MuscleMap({ sets, width }: { sets: Workou
 interface MuscleThumbnailProps {
   exerciseId: ExerciseId;
   size?: number;
+  /** The pictures are most of a list's render time, so by default they follow in an interruptible render. */
+  isDeferred?: boolean;
 }
 
 export const MuscleThumbnail = memo(function MuscleThumbnail({
   exerciseId,
   size = 48,
+  isDeferred = true,
 }: MuscleThumbnailProps) {
-  // The pictures are most of a list's render time, so they follow in an interruptible second render.
-  const isBodyRendered = useDeferredValue(true, false);
+  const isBodyRendered = useDeferredValue(true, !isDeferred);
   const { crop } = EXERCISE_MUSCLES[exerciseId];
   const scale = size / crop.size;
   const position = { left: (size - BODY_WIDTH * scale) / 2, top: size / 2 - crop.centerY * scale };

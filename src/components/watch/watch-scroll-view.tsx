@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { type Ref, useImperativeHandle, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { type ScrollView, type ScrollViewProps, View } from 'react-native';
 import Animated, { clamp, useAnimatedRef, useScrollOffset } from 'react-native-reanimated';
@@ -32,12 +33,17 @@ export function WatchScrollView({
   const offset = useScrollOffset(scrollViewRef);
   const [contentHeight, setContentHeight] = useState(0);
   const scrollState = useMemo(() => ({ offset, contentHeight }), [offset, contentHeight]);
+  const isFocused = useIsFocused();
+  const hasInitialOffsetRef = useRef(false);
   const lastTurnRef = useRef({ timeMs: 0, targetOffset: 0 });
 
   useImperativeHandle<ScrollView | null, ScrollView | null>(ref, () => scrollViewRef.current);
+  // A list that mounts on a covered screen has no layout yet, so it cannot scroll until that screen is shown.
   useLayoutEffect(() => {
+    if (!isFocused || hasInitialOffsetRef.current) return;
+    hasInitialOffsetRef.current = true;
     scrollViewRef.current?.scrollTo({ y: initialOffset, animated: false });
-  }, [scrollViewRef, initialOffset]);
+  }, [scrollViewRef, initialOffset, isFocused]);
   useCrown((deltaDp) => {
     const timeMs = clock.getNowMs();
     const isSameTurn = timeMs - lastTurnRef.current.timeMs < TURN_PAUSE_MS;

@@ -5,7 +5,7 @@ import { getExercise } from '../../domain/exercises';
 import type { Workout } from '../../domain/schemas';
 import { getExerciseSets, getLastActivityMs, getRunningSet } from '../../domain/workout-queries';
 import type { WorkoutState } from '../../workout/workout-controller';
-import { useLastPerformances } from '../shared/history-queries';
+import { getMatchingSet, useLastPerformances } from '../shared/history-queries';
 import { useController, useEndedSets, useWorkoutState } from '../shared/runtime';
 import { useHasPassed } from '../shared/use-has-passed';
 import { useRetainedValue } from '../shared/use-retained-value';
@@ -55,7 +55,7 @@ export function useActiveSet() {
     set,
     exercise: getExercise(set.exerciseId),
     earlierSets,
-    lastTimeSet: lastTimeSets?.[earlierSets.length] ?? lastTimeSets?.at(-1),
+    lastTimeSet: getMatchingSet(lastTimeSets, earlierSets.length),
     isSensorUnavailable,
     isMovementMissing,
     tapAction: { label: 'Rep area, double-tap to count', onPress: controller.tapRepArea } satisfies Action,

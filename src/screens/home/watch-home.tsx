@@ -79,7 +79,11 @@ export function WatchHome(model: HomeModel) {
         )}
       </WatchItem>
       {workoutInProgress && (
-        <ListRow icon="finish" title="Finish workout" onPress={workoutInProgress.onFinish} />
+        <ListRow
+          icon="finish"
+          title={forgottenWorkout ? 'Review' : 'Finish workout'}
+          onPress={workoutInProgress.onFinish}
+        />
       )}
       {forgottenWorkout && <ListRow icon="history" title="History" onPress={model.onOpenHistory} />}
       <ListRow icon="progress" title="Progress" onPress={model.onOpenProgress} />

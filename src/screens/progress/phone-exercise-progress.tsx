@@ -53,7 +53,7 @@ export function PhoneExerciseProgress({
             <Text variant="caption">
               {selectedPoint ? formatDate(getLocalTime(selectedPoint.timeMs, 0), today) : 'Latest workout'}
             </Text>
-            {change !== 0 && (
+            {change !== 0 && !selectedPoint && (
               <Text variant="tag" color={change > 0 ? 'accent' : 'secondary'}>
                 {change > 0 ? '+' : '−'}
                 {formatNumber(Math.abs(change))} {valueUnit} overall

@@ -68,7 +68,7 @@ export function PhoneRest(model: RestModel) {
           </Text>
         </View>
       }
-      barAction={{ label: 'Finish', onPress: actions.finish.onPress }}
+      barAction={isOver && !isShort ? undefined : { label: 'Finish', onPress: actions.finish.onPress }}
       mainAction={isOver ? nextSetAction : actions.skip}
     >
       {model.isAlertDenied && (
@@ -85,8 +85,8 @@ export function PhoneRest(model: RestModel) {
       <WeightCard title="Next weight" isCompact field={weightField} />
       <View style={[layout.centeredRow, styles.links]}>
         {(!isOver || isShort) && <Button {...actions.changeExercise} tone="plain" />}
-        <Button label="Edit set" icon="edit" tone="plain" onPress={() => openSetEditor(set)} />
         {isOver && <Button {...actions.finish} tone="plain" />}
+        <Button label="Edit set" icon="edit" tone="plain" onPress={() => openSetEditor(set)} />
       </View>
     </PhoneScreen>
   );

@@ -11,7 +11,8 @@ import { WatchPage } from '../../components/watch/watch-page';
 import { WatchScreen } from '../../components/watch/watch-screen';
 import type { ExerciseId } from '../../domain/exercises';
 import { COUNT_MODE_OPTIONS } from '../shared/count-modes';
-import { formatTopSet, joinDetails } from '../shared/format';
+import { formatSet, joinDetails } from '../shared/format';
+import { getMatchingSet } from '../shared/history-queries';
 import { goBack } from '../shared/navigation';
 import { NextWeightTile } from '../weight/next-weight-tile';
 import { useSetSetup } from './use-set-setup';
@@ -22,9 +23,8 @@ export function WatchSetSetup({ exerciseId }: { exerciseId: ExerciseId }) {
   const tileSize = { width: width * 0.42, height: height * 0.35 };
   const mode = COUNT_MODE_OPTIONS[countMode];
   const setNumber = model.earlierSets.length + 1;
-  const caption = lastTimeSets
-    ? `Last: ${formatTopSet(lastTimeSets, weight.unit)}`
-    : `${mode.label} counting`;
+  const lastTimeSet = getMatchingSet(lastTimeSets, model.earlierSets.length);
+  const caption = lastTimeSet ? `Last: ${formatSet(lastTimeSet, weight.unit)}` : `${mode.label} counting`;
   const isTapOnly = exercise.countMode === 'tap';
 
   const firstPage = (

@@ -14,7 +14,7 @@ export function ExerciseHeader({ exerciseId, subtitle }: { exerciseId: ExerciseI
   const titleWidth = useTheme().width - 2 * PHONE_MARGIN - THUMBNAIL_SIZE - GAP;
   return (
     <View style={[layout.row, styles.header]}>
-      <MuscleThumbnail exerciseId={exerciseId} size={THUMBNAIL_SIZE} />
+      <MuscleThumbnail exerciseId={exerciseId} size={THUMBNAIL_SIZE} isDeferred={false} />
       <View style={styles.text}>
         <Text role="heading" variant="title" fitWidth={titleWidth}>
           {getExercise(exerciseId).name}

@@ -26,6 +26,11 @@ export function useLastPerformances() {
   return useHistoryQuery(['last-performances'], (history) => history.getLastPerformances());
 }
 
+/** Last time's set at `setIndex`, or its final set if that workout had fewer. */
+export function getMatchingSet(lastTimeSets: WorkoutSet[] | undefined, setIndex: number) {
+  return lastTimeSets?.[setIndex] ?? lastTimeSets?.at(-1);
+}
+
 export function useDayTotals(firstDay: Dayjs, dayCount: number) {
   const firstDate = firstDay.format(LOCAL_DATE_FORMAT);
   const lastDate = firstDay.add(dayCount - 1, 'day').format(LOCAL_DATE_FORMAT);

@@ -36,7 +36,7 @@ const NEXT_SET: StateSequence = {
     { name: 'home-resume', expectedText: 'Resume' },
     { name: 'rest-record', enter: (app) => app.pressButtons('Resume'), expectedText: /Record/ },
     { name: 'picker', enter: (app) => app.pressButtons('Change exercise'), expectedText: 'Recent' },
-    { name: 'setup', enter: (app) => app.pressButtons('Bench Press'), expectedText: /^Last( time)?:/ },
+    { name: 'setup', enter: (app) => app.pressButtons('Bench Press'), expectedText: /Last( time)?:/ },
     {
       name: 'auto-set',
       async enter(app) {
@@ -195,7 +195,7 @@ const LONGEST_VALUES: StateSequence = {
     {
       name: 'longest-setup',
       enter: (app) => app.pressButtons('Overhead Press'),
-      expectedText: /^Last( time)?:/,
+      expectedText: /Last( time)?:/,
     },
     {
       name: 'longest-set',
