@@ -82,7 +82,7 @@ export function NumberInput({
 }
 
 const styles = StyleSheet.create({
-  field: { flexDirection: 'row', alignItems: 'baseline', gap: 2 },
+  field: { flexDirection: 'row', alignItems: 'baseline', gap: 4 },
   input: {
     paddingHorizontal: 0,
     borderRadius: 10,

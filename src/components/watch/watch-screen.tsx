@@ -52,7 +52,7 @@ export function WatchScreen({
     <SwipeBack onBack={onBack}>
       <WatchScrollView {...listLayout} hasEdgeRing={hasEdgeRing}>
         {firstPage ?? <WatchHeader {...headerProps} />}
-        {notices}
+        {actionNotice === undefined && notices}
         {children}
         {actionNotice}
         {mainAction && (
