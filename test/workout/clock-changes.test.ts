@@ -22,6 +22,17 @@ describe('a system clock that is set back', () => {
     expect(app.getRemainingSeconds()).toBe(90);
   });
 
+  it('keeps the corrected rest across a later restart', async () => {
+    const app = await createRestFixture();
+    app.shiftSystemClock(-HOUR_MS);
+    await app.runInBackground(0);
+    app.clock.advance(30 * SECOND_MS);
+
+    await app.restartProcess();
+
+    expect(app.getRemainingSeconds()).toBe(60);
+  });
+
   it.each([10 * SECOND_MS, HOUR_MS])(
     'by %i ms ends the countdown together with its alert',
     async (setBackMs) => {

@@ -132,6 +132,14 @@ describe('battery use', () => {
     expect(app.appState.getSubscriberCount()).toBe(expectedSubscriberCount);
   });
 
+  it('leaves no app-state subscription when the app closes', async () => {
+    const app = await createWorkoutFixture();
+
+    await app.close();
+
+    expect(app.appState.getSubscriberCount()).toBe(0);
+  });
+
   it('does not start the sensor for a set that ended during the availability check', async () => {
     const app = await createWorkoutFixture();
 

@@ -92,6 +92,16 @@ describe("restoring a backup's settings", () => {
     expect(app.getState()).toMatchObject({ settings, preferences: { squat } });
   });
 
+  it('rejects an invalid preference and changes nothing', async () => {
+    const app = await createWorkoutFixture();
+    const expectedState = app.getState();
+
+    const restore = app.controller.restoreSettings(settings, { squat: { ...squat, restSeconds: 5 } });
+
+    await expect(restore).rejects.toThrow(ValiError);
+    expect(app.getState()).toBe(expectedState);
+  });
+
   it('keeps the preference of an exercise that the backup lacks', async () => {
     const app = await createWorkoutFixture();
     await app.controller.updatePreference('deadlift', { restSeconds: 240 });
