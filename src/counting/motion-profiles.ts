@@ -69,6 +69,15 @@ const RAISE: MotionProfile = {
   minRepMs: 600,
 };
 
+/** In a raise of about a second, centripetal acceleration hides the tilt, but the vertical motion is clear. */
+const FAST_RAISE: MotionProfile = {
+  ...PRESS,
+  fullAmplitude: 0.6,
+  minForearmTilt: 0,
+  maxForearmTilt: 0.8,
+  roughnessPerSpeed: 0.3,
+};
+
 function createHorizontalProfile(axis: keyof Vector): MotionProfile {
   return {
     ...defineHorizontalSignal(axis),
@@ -106,9 +115,9 @@ const MOTION_PROFILES: Record<ExerciseId, MotionProfile[]> = {
   'seated-row': [{ ...RAISE, startsHanging: false, startSpeed: 0.2, maxForearmTilt: 0.3 }],
   'linear-row': [{ ...PRESS, endsBentOver: true }],
   'overhead-press': [PRESS],
-  'lateral-raise': [RAISE],
-  'front-raise': [RAISE],
-  'bicep-curl': [{ ...RAISE, fullAmplitude: 0.92, roughnessPerSpeed: 0.055 }],
+  'lateral-raise': [RAISE, FAST_RAISE],
+  'front-raise': [RAISE, FAST_RAISE],
+  'bicep-curl': [{ ...RAISE, fullAmplitude: 0.92, roughnessPerSpeed: 0.06 }],
   deadlift: [{ ...WHOLE_BODY_LIFT, endsBentOver: true }],
   squat: [{ ...WHOLE_BODY_LIFT, startsWithLift: false, minForearmTilt: 0 }],
   // The wrist is still in the leg machines.

@@ -91,17 +91,18 @@ export function createRunTracker(profile: MotionProfile): RunTracker {
     return !run || beam.some((group) => group.includes(run)) ? beam : [[run], ...beam];
   }
 
+  function findBestExtension(runs: Run[], candidate: Candidate): Run | undefined {
+    return runs
+      .filter((run) => canExtendRun(run, candidate.stroke))
+      .map((run) => extendRun(run, candidate))
+      .reduce(selectBetterRun, undefined);
+  }
+
   function addCandidate(candidate: Candidate): void {
     const minEndMs = candidate.stroke.startMs - RUN_TIMEOUT_MS;
     beam = beam.filter((group) => group.some((run) => run.recentStrokes[0].endMs > minEndMs));
-    const bestExtensions = getExtensibleGroups().flatMap(
-      (group) =>
-        group
-          .filter((run) => canExtendRun(run, candidate.stroke))
-          .map((run) => extendRun(run, candidate))
-          .reduce(selectBetterRun, undefined) ?? [],
-    );
-    const runs = [startRun(candidate)].concat(bestExtensions);
+    const extendedRuns = getExtensibleGroups().map((group) => findBestExtension(group, candidate));
+    const runs = [startRun(candidate), ...extendedRuns].filter((run) => run !== undefined);
     const minScore = runs.reduce((maxScore, { score }) => Math.max(maxScore, score), 0) - BEAM_WIDTH;
     const newRuns = runs.filter(({ score }) => score > minScore);
     newRuns.forEach(updateBestRuns);

@@ -30,7 +30,7 @@ const VERTICAL_MODEL: IntegrationModel = {
 /** Two passes of this filter precede the tilt's derivative, which amplifies noise. */
 const TILT_GAIN = getLowPassGain(2);
 /** Acceleration along the forearm beyond this is centripetal, and would split the strokes of a fast raise. */
-const MAX_TILT_G = 1.2;
+const MAX_TILT_G = 1.3;
 
 /** Upward velocity of the wrist. */
 export const VERTICAL_SIGNAL: SignalDefinition = {
