@@ -60,6 +60,5 @@ export function exportBackup(request: BackupRequest): Promise<ExportReport> {
     header: formatHeader(request),
     formatWorkout,
     footer: '\n]}\n',
-    checkChunks: enforceSizeLimit,
   });
 }
