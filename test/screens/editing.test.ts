@@ -57,6 +57,14 @@ describe.each(DISPLAYS)('on a $shape', (display) => {
       expect(getButton('Increase reps')).toBeDisabled();
     });
 
+    it('shows the toast "Set deleted" on a phone only', async () => {
+      const app = await createSummaryFixture(display);
+
+      await pressButtons(/^Set 1/, 'Delete set');
+
+      expect(app.toast.messages).toEqual(display === WATCH ? [] : ['Set deleted']);
+    });
+
     it('asks to delete the workout instead of its last saved set', async () => {
       await createDetailFixture(display);
 
@@ -109,4 +117,12 @@ describe.each(DISPLAYS)('on a $shape', (display) => {
       expect(getButton('Note, A PR')).toBeVisible();
     });
   });
+});
+
+it('titles Edit Set "Set deleted" after a deletion on a watch', async () => {
+  await createSummaryFixture(WATCH);
+
+  await pressButtons(/^Set 1/, 'Delete set');
+
+  expect(getHeading('Set deleted')).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { LineChart } from '../../src/components/charts/line-chart';
 import { createWorkout } from '../builders';
 import { createAppFixture, DISPLAYS, PHONE, WATCH } from './app-fixture';
 import { getButton, getHeading, pressButtons, pressElement, runAction } from './interactions';
@@ -51,6 +52,15 @@ describe.each(DISPLAYS)('Progress on a $shape', (display) => {
     }
 
     expect(screen.getByRole('img')).toHaveAccessibleName(expectedName);
+  });
+
+  it("puts each point at the start of its day, where that day's tick is", async () => {
+    await createAppFixture(display, { initialUrl, savedWorkouts });
+
+    expect(screen.UNSAFE_getByType(LineChart).props.points).toMatchObject([
+      { timeMs: Date.parse('2026-12-30') },
+      { timeMs: Date.parse('2027-01-06') },
+    ]);
   });
 
   it('charts the reps of an exercise that has never had a weight', async () => {

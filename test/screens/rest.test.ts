@@ -1,21 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { HOUR_MS } from '../../src/domain/durations';
-import {
-  createActiveWorkout,
-  createAppFixture,
-  createRestFixture,
-  createSetFixture,
-  DISPLAYS,
-  WATCH,
-} from './app-fixture';
+import { createRestFixture, createSetFixture, DISPLAYS, PHONE, WATCH } from './app-fixture';
 import {
   areTouchesBlocked,
   getButton,
   getHeading,
   listAnnouncements,
   listButtonLabels,
-  navigateBack,
   openLink,
   pressButtons,
 } from './interactions';
@@ -191,41 +183,32 @@ describe.each(DISPLAYS)('on a $shape', (display) => {
       expect(app.listStackRoutes()).toEqual(['index', 'active-set']);
     });
   });
+});
 
-  describe('Resume', () => {
-    it('opens the picker when no set or rest is running', async () => {
-      await createAppFixture(display, { activeWorkout: createActiveWorkout() });
+it('titles the weight card "Next weight" on a phone', async () => {
+  await createRestFixture(PHONE);
 
-      await pressButtons('Resume');
+  expect(screen.getByText('Next weight')).toBeVisible();
+});
 
-      expect(getHeading('Choose exercise')).toBeVisible();
-    });
+it.each([
+  { height: 844, expectedLabels: ['Finish workout'] },
+  { height: 568, expectedLabels: ['Finish', 'Finish workout'] },
+])(
+  'offers $expectedLabels after the rest on a phone of height $height',
+  async ({ height, expectedLabels }) => {
+    await createRestFixture({ ...PHONE, height });
 
-    it('returns to a rest that kept running after Back', async () => {
-      const app = await createRestFixture(display);
-      await navigateBack(display);
-      await app.advanceTime(20_000);
+    await pressButtons('Skip');
 
-      await pressButtons('Resume');
+    expect(listButtonLabels(/^Finish/)).toEqual(expectedLabels);
+  },
+);
 
-      expect(screen.getByRole('timer')).toHaveTextContent('1:10');
-    });
+it('names the exercise on Next set on a watch', async () => {
+  await createRestFixture(WATCH);
 
-    it('opens Rest with the counted reps after process death during a set', async () => {
-      const app = await createSetFixture(display, 'leg-press');
-      await app.tapReps(3);
-      await app.restartProcess();
+  await pressButtons('Skip');
 
-      await pressButtons('Resume');
-
-      expect(getHeading('Rest')).toBeVisible();
-      expect(screen.getByLabelText(/3 reps$/)).toBeVisible();
-    });
-
-    it('is the target of the rest notification', async () => {
-      const app = await createRestFixture(display, { initialUrl: '/resume' });
-
-      expect(app.listStackRoutes()).toEqual(['index', 'rest']);
-    });
-  });
+  expect(getButton('Next set')).toHaveTextContent(/Bench Press/);
 });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { HOUR_MS } from '../../src/domain/durations';
+import { createWorkout } from '../builders';
 import {
   createActiveWorkout,
   createAppFixture,
@@ -48,6 +49,20 @@ describe.each(DISPLAYS)('on a $shape', (display) => {
 
       expect(screen.getByLabelText(/^727 kg/)).toBeVisible();
     });
+
+    it.each([
+      { endedAt: '2027-01-06T22:00:00.000Z', expectedLabel: /^300 min/ },
+      { endedAt: '2027-01-06T22:01:00.000Z', expectedLabel: /^5 h/ },
+    ])(
+      'shows a duration in hours only above 300 minutes ($expectedLabel)',
+      async ({ endedAt, expectedLabel }) => {
+        await createSummaryFixture(display, {
+          activeWorkout: createWorkout({ status: 'active', sets: [{ endedAt }] }),
+        });
+
+        expect(screen.getByLabelText(expectedLabel)).toBeVisible();
+      },
+    );
 
     it('is reachable from Home', async () => {
       const app = await createRestFixture(display, { initialUrl: '/' });
@@ -136,6 +151,14 @@ describe.each(DISPLAYS)('on a $shape', (display) => {
       expect(listButtonLabels(/^(Save|Discard|Resume)$/)).toHaveLength(3);
     });
 
+    it('is hidden from Home when it has no sets', async () => {
+      const app = await createAppFixture(display, { activeWorkout: createActiveWorkout([]) });
+
+      await app.runInBackground(3 * HOUR_MS);
+
+      expect(listButtonLabels(/^(Start workout|Resume|Save)$/)).toEqual(['Start workout']);
+    });
+
     it('ends at its last set when it is saved the next day', async () => {
       const activeWorkout = createActiveWorkout([{ endedAt: '2027-01-08T16:57:00.000Z' }]);
       const app = await createAppFixture(display, { activeWorkout });
@@ -154,5 +177,22 @@ describe.each(DISPLAYS)('on a $shape', (display) => {
 
       expect(getButton('Start workout')).toBeVisible();
     });
+  });
+});
+
+describe('on a watch only', () => {
+  it('Save is the last row of Summary', async () => {
+    await createSummaryFixture(WATCH);
+
+    expect(listButtonLabels(/./).at(-1)).toBe('Save');
+  });
+
+  it('Review on Home opens the Summary of a forgotten workout', async () => {
+    const app = await createAppFixture(WATCH, { activeWorkout: createActiveWorkout() });
+    await app.runInBackground(3 * HOUR_MS);
+
+    await pressButtons('Review');
+
+    expect(app.getPathname()).toBe('/summary');
   });
 });
