@@ -39,12 +39,26 @@ function findImprovedKinds(records: ExerciseRecords, set: SetResult): RecordKind
   });
 }
 
-/** Returns the records after `sets`. Of equal sets, the earlier one keeps the record. */
+/** At an equal weight more reps win, and at equal reps more weight. Winning a tie does not beat the record. */
+function findTieWinningKinds({ heaviest, mostReps }: ExerciseRecords, set: SetResult): RecordKind[] {
+  const weightKg = getWeightKg(set);
+  const kinds: RecordKind[] = [];
+  if (heaviest && weightKg === getWeightKg(heaviest) && set.reps > heaviest.reps) kinds.push('heaviest');
+  if (mostReps && set.reps === mostReps.reps && weightKg > getWeightKg(mostReps)) kinds.push('mostReps');
+  return kinds;
+}
+
+/** Returns the records after `sets`. Of otherwise equal sets, the earlier one keeps the record. */
 export function updateRecords(records: RecordsByExercise, sets: WorkoutSet[]): RecordsByExercise {
   const updatedRecords = { ...records };
   for (const { exerciseId, weight, unit, reps } of sets) {
     const result = { weight, unit, reps };
-    for (const kind of findImprovedKinds(updatedRecords[exerciseId] ?? {}, result)) {
+    const earlierRecords = updatedRecords[exerciseId] ?? {};
+    const kinds = [
+      ...findImprovedKinds(earlierRecords, result),
+      ...findTieWinningKinds(earlierRecords, result),
+    ];
+    for (const kind of kinds) {
       updatedRecords[exerciseId] = { ...updatedRecords[exerciseId], [kind]: result };
     }
   }

@@ -41,9 +41,9 @@ const MIGRATIONS = [
   ) STRICT;
   CREATE INDEX sets_by_workout ON sets (workoutId, "order");
   CREATE INDEX sets_by_start ON sets (exerciseId, workoutStartedAtMs);
-  CREATE INDEX sets_by_weight ON sets (exerciseId, weightKg DESC, workoutStartedAtMs);
+  CREATE INDEX sets_by_weight ON sets (exerciseId, weightKg DESC, reps DESC, workoutStartedAtMs);
   CREATE INDEX sets_by_one_rep_max ON sets (exerciseId, oneRepMaxKg DESC, workoutStartedAtMs);
-  CREATE INDEX sets_by_reps ON sets (exerciseId, reps DESC, workoutStartedAtMs);`,
+  CREATE INDEX sets_by_reps ON sets (exerciseId, reps DESC, weightKg DESC, workoutStartedAtMs);`,
 ];
 
 /** Upgrades the file in one transaction. A file of the current version costs one read and no write. */

@@ -14,21 +14,21 @@ import { parseSetRows, type SqlRow } from './history-rows';
 import type { TrainedExercise } from './history-store';
 import { JOIN_PERFORMED_SETS } from './history-validity';
 
-/** Each index lists an exercise's sets by falling `measure`, so its first valid entry is the record. */
-const RANKINGS: Record<RecordKind, { index: string; measure: string }> = {
-  heaviest: { index: 'sets_by_weight', measure: 'weightKg' },
-  oneRepMax: { index: 'sets_by_one_rep_max', measure: 'oneRepMaxKg' },
-  mostReps: { index: 'sets_by_reps', measure: 'reps' },
+/** Each index lists an exercise's sets in `order`, so its first valid entry is the record. */
+const RANKINGS: Record<RecordKind, { index: string; measure: string; order: string }> = {
+  heaviest: { index: 'sets_by_weight', measure: 'weightKg', order: 'weightKg DESC, reps DESC' },
+  oneRepMax: { index: 'sets_by_one_rep_max', measure: 'oneRepMaxKg', order: 'oneRepMaxKg DESC' },
+  mostReps: { index: 'sets_by_reps', measure: 'reps', order: 'reps DESC, weightKg DESC' },
 };
 
 const SELECT_RECORD_SETS = Object.entries(RANKINGS)
   .map(
-    ([kind, { index, measure }]) =>
+    ([kind, { index, measure, order }]) =>
       `SELECT '${kind}' AS kind, record.* FROM json_each(?1) AS exercise
        CROSS JOIN sets AS record ON record.rowid = (
          SELECT sets.rowid FROM sets INDEXED BY ${index} ${JOIN_PERFORMED_SETS}
          WHERE exerciseId = exercise.value AND ${measure} > 0 AND workoutStartedAtMs < ?2
-         ORDER BY ${measure} DESC, workoutStartedAtMs, workoutId, "order" LIMIT 1
+         ORDER BY ${order}, workoutStartedAtMs, workoutId, "order" LIMIT 1
        )`,
   )
   .join(' UNION ALL ');

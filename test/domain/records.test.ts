@@ -39,6 +39,17 @@ describe('updateRecords', () => {
     expect(records).toEqual({ 'bench-press': { heaviest, oneRepMax, mostReps } });
   });
 
+  it.each([
+    { kind: 'heaviest', earlierSet: { weight: 195, unit: 'lb', reps: 5 } },
+    { kind: 'mostReps', earlierSet: { weight: 135, unit: 'lb', reps: 12 } },
+  ])('gives a tie for $kind to the better set', ({ kind, earlierSet }) => {
+    const betterSet = { weight: 195, unit: 'lb', reps: 12 };
+
+    const records = getRecords([earlierSet, betterSet])['bench-press'];
+
+    expect(records).toMatchObject({ [kind]: betterSet });
+  });
+
   it('has only a rep record for sets without weight', () => {
     expect(Object.keys(getRecords([{ weight: null }])['bench-press']!)).toEqual(['mostReps']);
   });
@@ -70,6 +81,15 @@ describe('findRecordSetIds', () => {
     { description: 'a heavier set of 0 reps', set: { weight: 100, reps: 0 } },
   ])('does not mark $description after 60 kg × 8', ({ set }) => {
     expect(markRecords([{ weight: 60, reps: 8 }], [set])).toEqual([false]);
+  });
+
+  it('does not mark a set that only wins a tie', () => {
+    const earlierSets = [
+      { weight: 100, reps: 5 },
+      { weight: 40, reps: 20 },
+    ];
+
+    expect(markRecords(earlierSets, [{ weight: 50, reps: 20 }])).toEqual([false]);
   });
 
   it('marks a set that beats only the estimated maximum', () => {

@@ -18,6 +18,17 @@ describe('stored records', () => {
     expect(await readRecords([heaviest, oneRepMax], [mostReps])).toEqual({ heaviest, oneRepMax, mostReps });
   });
 
+  it.each([
+    { kind: 'heaviest', earlierSet: { weight: 195, unit: 'lb', reps: 5 } },
+    { kind: 'mostReps', earlierSet: { weight: 135, unit: 'lb', reps: 12 } },
+  ])('give a tie for $kind to the better set', async ({ kind, earlierSet }) => {
+    const betterSet = { weight: 195, unit: 'lb', reps: 12 };
+
+    const records = await readRecords([earlierSet], [betterSet]);
+
+    expect(records).toMatchObject({ [kind]: betterSet });
+  });
+
   it('compare weights across units', async () => {
     const records = await readRecords([{ weight: 220, unit: 'lb' }], [{ weight: 100, unit: 'kg' }]);
 
