@@ -1,6 +1,6 @@
 import type { LaunchOptions, PreviewDriver } from '../support/preview-driver';
 
-interface AppState {
+interface ScreenState {
   name: string;
   /** Limits the state to one form factor. The next state must not depend on it. */
   formFactor?: 'phone' | 'watch';
@@ -14,5 +14,5 @@ interface AppState {
 export interface StateSequence {
   launchOptions?: LaunchOptions;
   expectedErrorText?: string;
-  states: AppState[];
+  states: ScreenState[];
 }
