@@ -1,11 +1,6 @@
 import { MINUTE_MS } from '../../src/domain/durations';
-import {
-  MAX_REPS,
-  MAX_REST_SECONDS,
-  MAX_WEIGHT,
-  type Workout,
-  type WorkoutSet,
-} from '../../src/domain/schemas';
+import { MAX_REPS, MAX_REST_SECONDS, MAX_WEIGHT } from '../../src/domain/limits';
+import type { Workout, WorkoutSet } from '../../src/domain/schemas';
 import { formatTimestamp } from '../../src/domain/timestamps';
 import { createWorkout } from '../../test/builders';
 

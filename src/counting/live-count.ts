@@ -1,4 +1,4 @@
-import { MAX_REPS } from '../domain/schemas';
+import { MAX_REPS } from '../domain/limits';
 import type { Run } from './run-tracker';
 
 interface LiveCount {

@@ -1,5 +1,6 @@
 import type { ExerciseId } from '../domain/exercises';
-import { MAX_REPS, type Sensitivity } from '../domain/schemas';
+import { MAX_REPS } from '../domain/limits';
+import type { Sensitivity } from '../domain/schemas';
 import { createLiveCount } from './live-count';
 import { getMotionProfiles, THRESHOLD_SCALES } from './motion-profiles';
 import type { MotionSample } from './motion-sample';

@@ -1,15 +1,15 @@
 import * as v from 'valibot';
 
 import { COUNT_MODES, EXERCISE_IDS, type ExerciseId } from './exercises';
-
-export const MAX_REPS = 200;
-export const MAX_WEIGHT = 999.5;
-export const WEIGHT_RESOLUTION = 0.5;
-export const MIN_REST_SECONDS = 15;
-export const MAX_REST_SECONDS = 300;
-export const REST_STEP_SECONDS = 15;
-export const MAX_NOTE_LENGTH = 100;
-export const MAX_UTC_OFFSET_MINUTES = 18 * 60;
+import {
+  MAX_NOTE_LENGTH,
+  MAX_REPS,
+  MAX_REST_SECONDS,
+  MAX_UTC_OFFSET_MINUTES,
+  MAX_WEIGHT,
+  MIN_REST_SECONDS,
+  WEIGHT_RESOLUTION,
+} from './limits';
 
 export const WEIGHT_UNITS = ['kg', 'lb'] as const;
 export const SENSITIVITIES = ['low', 'normal', 'high'] as const;

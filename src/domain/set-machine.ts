@@ -1,7 +1,8 @@
 import { match } from 'ts-pattern';
 
 import { type CountMode, getExercise } from './exercises';
-import { MAX_REPS, type WorkoutSet } from './schemas';
+import { MAX_REPS } from './limits';
+import type { WorkoutSet } from './schemas';
 import { formatTimestamp } from './timestamps';
 
 /** An event of the running set. */

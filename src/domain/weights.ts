@@ -1,4 +1,5 @@
-import { MAX_WEIGHT, WEIGHT_RESOLUTION, type WeightUnit } from './schemas';
+import { MAX_WEIGHT, WEIGHT_RESOLUTION } from './limits';
+import type { WeightUnit } from './schemas';
 
 const POUNDS_PER_KILOGRAM = 2.20462;
 

@@ -7,9 +7,8 @@ import {
   MAX_WEIGHT,
   MIN_REST_SECONDS,
   WEIGHT_RESOLUTION,
-  WEIGHT_UNITS,
-  WorkoutHeaderSchema,
-} from '../domain/schemas';
+} from '../domain/limits';
+import { WEIGHT_UNITS, WorkoutHeaderSchema } from '../domain/schemas';
 
 // The valibot schemas as SQL predicates. The STRICT tables already guarantee each column's type.
 // A unary plus keeps the query planner from choosing an index for the sake of a validity term.

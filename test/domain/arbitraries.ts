@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
-import { MAX_REPS, MAX_WEIGHT, WEIGHT_RESOLUTION, WEIGHT_UNITS } from '../../src/domain/schemas';
+import { MAX_REPS, MAX_WEIGHT, WEIGHT_RESOLUTION } from '../../src/domain/limits';
+import { WEIGHT_UNITS } from '../../src/domain/schemas';
 
 export const PROPERTY_OPTIONS = { seed: 20270108 };
 

@@ -12,7 +12,7 @@ import {
   formatTopSet,
   getWorkTotal,
   joinDetails,
-} from '../../src/screens/shared/format';
+} from '../../src/screens/common/format';
 import { createSet } from '../builders';
 
 it('joinDetails leaves out absent details', () => {

@@ -7,9 +7,8 @@ import {
   MAX_REST_SECONDS,
   MAX_UTC_OFFSET_MINUTES,
   MIN_REST_SECONDS,
-  SENSITIVITIES,
-  WEIGHT_UNITS,
-} from '../../src/domain/schemas';
+} from '../../src/domain/limits';
+import { SENSITIVITIES, WEIGHT_UNITS } from '../../src/domain/schemas';
 import { createWorkout } from '../builders';
 import { weightArbitrary } from '../domain/arbitraries';
 import { createBackupText, createDailyWorkouts, createTransferFixture } from './transfer-fixture';

@@ -1,7 +1,7 @@
 import { mock } from 'jest-mock-extended';
 
 import { SECOND_MS } from '../../src/domain/durations';
-import { MAX_REPS } from '../../src/domain/schemas';
+import { MAX_REPS } from '../../src/domain/limits';
 import type { Services } from '../../src/services/services';
 import { flushPromises } from '../flush-promises';
 import { createWorkoutFixture } from './workout-fixture';

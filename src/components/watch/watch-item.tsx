@@ -23,7 +23,7 @@ function ScalingItem({ offset, contentHeight, onLayout, children }: WatchItemPro
     const itemFrame = frame.get();
     if (!itemFrame) return { opacity: 1, transform: [{ translateY: 0 }, { scale: 1 }] };
     const centerOffset = itemFrame.top + itemFrame.height / 2 - offset.get() - radius;
-    // A tall item keeps its size for as long as any row-high part of it is near the centre.
+    // A tall item keeps its size while a row-high part of it is near the centre.
     const edgeFraction = (Math.abs(centerOffset) - Math.max(0, itemFrame.height - TARGET_SIZE) / 2) / radius;
     const scale = interpolate(edgeFraction, [0.35, 1], [1, 0.7], 'clamp');
     // Moving inwards by the height lost on that side keeps the gap to the next row.

@@ -6,8 +6,8 @@ import { layout } from '../../components/layout';
 import { Text } from '../../components/text';
 import { useTheme } from '../../components/theme';
 import type { CountMode } from '../../domain/exercises';
-import { COUNT_MODE_OPTIONS } from '../shared/count-modes';
-import { formatTimer } from '../shared/format';
+import { COUNT_MODE_OPTIONS } from '../common/count-modes';
+import { formatTimer } from '../common/format';
 
 function ElapsedTime({ startedAtMs }: { startedAtMs: number }) {
   return formatTimer((useCurrentTime(startedAtMs, 1000) - startedAtMs) / 1000);

@@ -5,9 +5,9 @@ import { layout } from '../../components/layout';
 import { Numeral } from '../../components/numeral';
 import { Pulse } from '../../components/pulse';
 import { RoundButton } from '../../components/round-button';
-import { MAX_REPS } from '../../domain/schemas';
-import { formatCount } from '../shared/format';
-import { useController, useWorkoutState } from '../shared/runtime';
+import { MAX_REPS } from '../../domain/limits';
+import { formatCount } from '../common/format';
+import { useController, useWorkoutState } from '../common/runtime';
 import { selectRepCount } from './use-active-set';
 
 interface RepCountProps {

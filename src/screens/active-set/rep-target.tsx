@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components/text';
 import { colors } from '../../components/theme';
-import { useWorkoutState } from '../shared/runtime';
+import { useWorkoutState } from '../common/runtime';
 import { selectRepCount } from './use-active-set';
 
 /** Longer sets share each segment between several reps. */

@@ -1,6 +1,6 @@
 import { Confirmation } from '../../components/confirmation';
-import { goBack } from '../shared/navigation';
-import { useController } from '../shared/runtime';
+import { goBack } from '../common/navigation';
+import { useController } from '../common/runtime';
 
 export function SwitchToTapsScreen() {
   const controller = useController();

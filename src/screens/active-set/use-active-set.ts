@@ -5,10 +5,10 @@ import { getExercise } from '../../domain/exercises';
 import type { Workout } from '../../domain/schemas';
 import { getExerciseSets, getLastActivityMs, getRunningSet } from '../../domain/workout-queries';
 import type { WorkoutState } from '../../workout/workout-controller';
-import { getMatchingSet, useLastPerformances } from '../shared/history-queries';
-import { useController, useEndedSets, useWorkoutState } from '../shared/runtime';
-import { useHasPassed } from '../shared/use-has-passed';
-import { useRetainedValue } from '../shared/use-retained-value';
+import { getMatchingSet, useLastPerformances } from '../common/history-queries';
+import { useController, useEndedSets, useWorkoutState } from '../common/runtime';
+import { useHasPassed } from '../common/use-has-passed';
+import { useRetainedValue } from '../common/use-retained-value';
 
 export const NO_MOVEMENT_MESSAGE = 'No movement detected';
 export const SENSOR_OFF_MESSAGE = 'Motion access off — use tap counting';

@@ -1,9 +1,10 @@
 import { Quantity } from '../../components/numeral';
 import { StepperCard, type StepperCardProps } from '../../components/phone/stepper-card';
 import type { StepperControl } from '../../components/stepper';
-import { MAX_REPS, type WorkoutSet } from '../../domain/schemas';
+import { MAX_REPS } from '../../domain/limits';
+import type { WorkoutSet } from '../../domain/schemas';
 import type { WorkoutEdit } from '../../domain/workout-edits';
-import { pluralizeNoun } from '../shared/format';
+import { pluralizeNoun } from '../common/format';
 
 interface RepsEditor {
   set: WorkoutSet;

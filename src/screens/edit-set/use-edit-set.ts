@@ -4,10 +4,10 @@ import { useTheme } from '../../components/theme';
 import { getExercise } from '../../domain/exercises';
 import { getExerciseSets } from '../../domain/workout-queries';
 import { useServices } from '../../services/services-context';
-import { openRemovalConfirmation, goBack } from '../shared/navigation';
-import { useController, useDisplayUnit } from '../shared/runtime';
-import { useRetainedValue } from '../shared/use-retained-value';
-import { useWorkout } from '../shared/use-workout';
+import { openRemovalConfirmation, goBack } from '../common/navigation';
+import { useController, useDisplayUnit } from '../common/runtime';
+import { useRetainedValue } from '../common/use-retained-value';
+import { useWorkout } from '../common/use-workout';
 import { createWeightControl } from '../weight/weight-control';
 
 /** `model` is undefined unless the route's `workoutId` and `setId` parameters name a set. */

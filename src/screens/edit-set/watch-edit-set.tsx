@@ -10,9 +10,9 @@ import { StepperPage } from '../../components/watch/stepper-page';
 import { SwipeBack } from '../../components/watch/swipe-back';
 import { WatchChip } from '../../components/watch/watch-chip';
 import { WatchPage } from '../../components/watch/watch-page';
-import { formatSet, pluralizeNoun } from '../shared/format';
-import { goBack } from '../shared/navigation';
-import { useController, useWorkoutState } from '../shared/runtime';
+import { formatSet, pluralizeNoun } from '../common/format';
+import { goBack } from '../common/navigation';
+import { useController, useWorkoutState } from '../common/runtime';
 import { createRepsStepper } from './reps-card';
 import type { EditSetModel } from './use-edit-set';
 

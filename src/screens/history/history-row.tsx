@@ -9,8 +9,8 @@ import { Section } from '../../components/section';
 import { Text } from '../../components/text';
 import { getLocalStartTime } from '../../domain/local-time';
 import { getDurationMs, getExerciseIds, getWorkoutName } from '../../domain/workout-queries';
-import { formatCount, formatDuration, getWholeMinutes, joinDetails, joinLabel } from '../shared/format';
-import { openWorkoutDetail } from '../shared/navigation';
+import { formatCount, formatDuration, getWholeMinutes, joinDetails, joinLabel } from '../common/format';
+import { openWorkoutDetail } from '../common/navigation';
 import { type HistoryRowModel, useHasRecord } from './use-history-rows';
 
 const DATE_BLOCK_WIDTH = 40;

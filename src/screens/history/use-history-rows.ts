@@ -3,8 +3,8 @@ import { useIsFocused } from 'expo-router';
 
 import type { Workout } from '../../domain/schemas';
 import type { PageCursor } from '../../storage/history-store';
-import { useHistoryQuery } from '../shared/history-queries';
-import { useRuntime } from '../shared/runtime';
+import { useHistoryQuery } from '../common/history-queries';
+import { useRuntime } from '../common/runtime';
 
 const PAGE_REQUEST = { limit: 20, order: 'newest-first' } as const;
 

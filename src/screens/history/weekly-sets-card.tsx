@@ -1,8 +1,8 @@
 import { BarChart } from '../../components/charts/bar-chart';
 import { Card } from '../../components/phone/card';
 import { getLocalTime, getWeekStart } from '../../domain/local-time';
-import { useDayTotals } from '../shared/history-queries';
-import { useToday } from '../shared/use-today';
+import { useDayTotals } from '../common/history-queries';
+import { useToday } from '../common/use-today';
 
 const WEEK_COUNT = 12;
 

@@ -8,7 +8,7 @@ import { Text } from '../../components/text';
 import { getLocalStartTime } from '../../domain/local-time';
 import { getWorkoutName } from '../../domain/workout-queries';
 import { useRestStatus } from '../rest/rest-status';
-import { formatCount, formatDate, joinDetails } from '../shared/format';
+import { formatCount, formatDate, joinDetails } from '../common/format';
 import type { WorkoutInProgress } from './use-home';
 
 export function InProgressCard({ workout, today }: { workout: WorkoutInProgress; today: Dayjs }) {

@@ -16,9 +16,9 @@ import {
   formatNumber,
   getWorkTotal,
   pluralizeNoun,
-} from '../shared/format';
-import { openWorkoutDetail } from '../shared/navigation';
-import { useDisplayUnit } from '../shared/runtime';
+} from '../common/format';
+import { openWorkoutDetail } from '../common/navigation';
+import { useDisplayUnit } from '../common/runtime';
 
 const MAX_MAP_WIDTH = 240;
 

@@ -3,11 +3,11 @@ import { router } from 'expo-router';
 import type { Action } from '../../components/button';
 import type { Workout } from '../../domain/schemas';
 import { getForgottenAtMs } from '../../domain/workout-queries';
-import { useHistoryQuery } from '../shared/history-queries';
-import { openRemovalConfirmation, getResumeHref, useWorkoutFlow } from '../shared/navigation';
-import { useController, useEndedSets, useWorkoutState } from '../shared/runtime';
-import { useHasPassed } from '../shared/use-has-passed';
-import { useToday } from '../shared/use-today';
+import { useHistoryQuery } from '../common/history-queries';
+import { openRemovalConfirmation, getResumeHref, useWorkoutFlow } from '../common/navigation';
+import { useController, useEndedSets, useWorkoutState } from '../common/runtime';
+import { useHasPassed } from '../common/use-has-passed';
+import { useToday } from '../common/use-today';
 
 function getForgottenDeadlineMs(workout: Workout | null): number {
   return workout ? getForgottenAtMs(workout) : Infinity;

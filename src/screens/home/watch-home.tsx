@@ -12,7 +12,7 @@ import { WatchScreen } from '../../components/watch/watch-screen';
 import { getLocalStartTime } from '../../domain/local-time';
 import { useServices } from '../../services/services-context';
 import { useRestStatus } from '../rest/rest-status';
-import { formatCount, formatDate, joinDetails } from '../shared/format';
+import { formatCount, formatDate, joinDetails } from '../common/format';
 import type { HomeModel } from './use-home';
 
 function getHeadline({ workoutInProgress, lastWorkout, today }: HomeModel) {

@@ -9,8 +9,8 @@ import { Text } from '../../components/text';
 import { colors, useTheme } from '../../components/theme';
 import { getWeekStart } from '../../domain/local-time';
 import type { DayTotals } from '../../storage/history-store';
-import { formatCount, joinDetails } from '../shared/format';
-import { LOCAL_DATE_FORMAT, useDayTotals } from '../shared/history-queries';
+import { formatCount, joinDetails } from '../common/format';
+import { LOCAL_DATE_FORMAT, useDayTotals } from '../common/history-queries';
 
 function formatWeekTotals(days: DayTotals[]): string {
   if (days.length === 0) return 'No workouts';

@@ -4,7 +4,7 @@ import { Section } from '../../components/section';
 import { Spinner } from '../../components/spinner';
 import { useTheme } from '../../components/theme';
 import { useRestStatus } from '../rest/rest-status';
-import { goBack, useWorkoutFlow } from '../shared/navigation';
+import { goBack, useWorkoutFlow } from '../common/navigation';
 import { ExerciseRow } from './exercise-row';
 import { useExerciseSections } from './use-exercise-sections';
 

@@ -4,7 +4,7 @@ import { Badge } from '../../components/badge';
 import { ListRow } from '../../components/list-row';
 import { MuscleThumbnail } from '../../components/phone/muscle-picture';
 import { useTheme } from '../../components/theme';
-import { joinDetails, joinLabel } from '../shared/format';
+import { joinDetails, joinLabel } from '../common/format';
 import type { ExerciseRowModel } from './use-exercise-sections';
 
 export function ExerciseRow({ exercise, lastTime }: ExerciseRowModel) {

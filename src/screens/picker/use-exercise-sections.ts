@@ -2,10 +2,10 @@ import { BODY_AREAS, type Exercise, EXERCISES, getExercise } from '../../domain/
 import { getLocalStartTime } from '../../domain/local-time';
 import { getBodyAreaName, getExerciseIds, getExerciseSets } from '../../domain/workout-queries';
 import { useServices } from '../../services/services-context';
-import { formatDate, formatTopSet } from '../shared/format';
-import { useLastPerformances } from '../shared/history-queries';
-import { useDisplayUnit, useEndedSets } from '../shared/runtime';
-import { useToday } from '../shared/use-today';
+import { formatDate, formatTopSet } from '../common/format';
+import { useLastPerformances } from '../common/history-queries';
+import { useDisplayUnit, useEndedSets } from '../common/runtime';
+import { useToday } from '../common/use-today';
 
 const MAX_RECENT_COUNT = 3;
 const RECENT_DAY_NAMES = ['today', 'yesterday'];

@@ -1,8 +1,8 @@
 import { useTheme } from '../../components/theme';
 import { type ExerciseId, getExercise } from '../../domain/exercises';
 import { NotFoundScreen } from '../root/not-found-screen';
-import { MessageScreen } from '../shared/message-screen';
-import { goBack, useExerciseParameter } from '../shared/navigation';
+import { MessageScreen } from '../common/message-screen';
+import { goBack, useExerciseParameter } from '../common/navigation';
 import { PhoneExerciseProgress } from './phone-exercise-progress';
 import { useExerciseProgress } from './use-exercise-progress';
 import { WatchExerciseProgress } from './watch-exercise-progress';

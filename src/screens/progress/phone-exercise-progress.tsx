@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { LineChart } from '../../components/charts/line-chart';
+import { type ChartPoint, LineChart } from '../../components/charts/line-chart';
 import { Icon } from '../../components/icon';
 import { layout } from '../../components/layout';
 import { Quantity } from '../../components/numeral';
@@ -11,10 +11,10 @@ import { SegmentedControl } from '../../components/phone/segmented-control';
 import { Text } from '../../components/text';
 import { useTheme } from '../../components/theme';
 import { getLocalTime } from '../../domain/local-time';
-import { ExerciseHeader } from '../shared/exercise-header';
-import { formatCount, formatDate, formatNumber } from '../shared/format';
-import { goBack } from '../shared/navigation';
-import { useToday } from '../shared/use-today';
+import { ExerciseHeader } from '../common/exercise-header';
+import { formatCount, formatDate, formatNumber } from '../common/format';
+import { goBack } from '../common/navigation';
+import { useToday } from '../common/use-today';
 import type { ExerciseProgressModel } from './use-exercise-progress';
 
 export function PhoneExerciseProgress({
@@ -27,8 +27,7 @@ export function PhoneExerciseProgress({
 }: ExerciseProgressModel) {
   const { cardContentWidth } = useTheme();
   const today = useToday();
-  const [selectedTimeMs, setSelectedTimeMs] = useState<number>();
-  const selectedPoint = model.chart.points.find((point) => point.timeMs === selectedTimeMs);
+  const [selectedPoint, setSelectedPoint] = useState<ChartPoint>();
   const subtitle = `${formatCount(model.workoutCount, 'workout')} since ${formatDate(model.firstWorkoutTime, today, 'D MMM')}`;
   return (
     <PhoneScreen
@@ -42,7 +41,10 @@ export function PhoneExerciseProgress({
             label="Chart"
             segments={metrics}
             value={metric.value}
-            onChange={model.onChangeMetric}
+            onChange={(value) => {
+              setSelectedPoint(undefined);
+              model.onChangeMetric(value);
+            }}
           />
         )}
         <View style={layout.spreadRow}>
@@ -67,7 +69,7 @@ export function PhoneExerciseProgress({
           height={200}
           formatValue={formatNumber}
           selectedPoint={selectedPoint}
-          onSelectPoint={(point) => setSelectedTimeMs(point.timeMs)}
+          onSelectPoint={setSelectedPoint}
         />
       </Card>
       <RowCard>

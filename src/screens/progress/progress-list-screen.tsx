@@ -8,11 +8,11 @@ import { useTheme } from '../../components/theme';
 import { BODY_AREAS, getExercise } from '../../domain/exercises';
 import { getBodyAreaName } from '../../domain/workout-queries';
 import type { TrainedExercise } from '../../storage/history-store';
-import { formatSet } from '../shared/format';
-import { useHistoryQuery } from '../shared/history-queries';
-import { MessageScreen } from '../shared/message-screen';
-import { goBack } from '../shared/navigation';
-import { useDisplayUnit } from '../shared/runtime';
+import { formatSet } from '../common/format';
+import { useHistoryQuery } from '../common/history-queries';
+import { MessageScreen } from '../common/message-screen';
+import { goBack } from '../common/navigation';
+import { useDisplayUnit } from '../common/runtime';
 
 function TrainedExerciseRow({ exerciseId, records }: TrainedExercise) {
   const { isWatch } = useTheme();

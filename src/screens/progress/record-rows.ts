@@ -1,6 +1,6 @@
 import { estimateOneRepMaxKg, type ExerciseRecords } from '../../domain/records';
 import type { WeightUnit } from '../../domain/schemas';
-import { formatLoad, formatSet } from '../shared/format';
+import { formatLoad, formatSet } from '../common/format';
 
 /** The records that the exercise has, as display text. */
 export function getRecordRows({ heaviest, oneRepMax, mostReps }: ExerciseRecords, unit: WeightUnit) {

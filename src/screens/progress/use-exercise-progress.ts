@@ -6,9 +6,9 @@ import { getLocalStartTime } from '../../domain/local-time';
 import type { WeightUnit } from '../../domain/schemas';
 import { convertWeight, roundWeight } from '../../domain/weights';
 import type { ProgressPoint } from '../../storage/history-store';
-import { formatCount, formatNumber } from '../shared/format';
-import { useHistoryQuery } from '../shared/history-queries';
-import { useDisplayUnit } from '../shared/runtime';
+import { formatCount, formatNumber } from '../common/format';
+import { useHistoryQuery } from '../common/history-queries';
+import { useDisplayUnit } from '../common/runtime';
 import { getRecordRows } from './record-rows';
 
 const WEIGHT_METRICS = [

@@ -10,8 +10,8 @@ import { useTheme } from '../../components/theme';
 import { ChoiceRow } from '../../components/watch/choice-row';
 import { WatchItem } from '../../components/watch/watch-item';
 import { WatchScreen } from '../../components/watch/watch-screen';
-import { formatNumber } from '../shared/format';
-import { goBack } from '../shared/navigation';
+import { formatNumber } from '../common/format';
+import { goBack } from '../common/navigation';
 import type { ExerciseProgressModel } from './use-exercise-progress';
 
 export function WatchExerciseProgress({ exercise, metrics, metric, ...model }: ExerciseProgressModel) {

@@ -6,7 +6,7 @@ import { layout } from '../../components/layout';
 import { Numeral } from '../../components/numeral';
 import { Text } from '../../components/text';
 import { useTheme } from '../../components/theme';
-import { formatTimer } from '../shared/format';
+import { formatTimer } from '../common/format';
 import { RestTimeNumeral } from './rest-status';
 import type { RestModel } from './use-rest';
 

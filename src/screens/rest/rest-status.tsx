@@ -7,9 +7,9 @@ import { Text } from '../../components/text';
 import { useTheme } from '../../components/theme';
 import { getRemainingSeconds, getRestEndsAtMs } from '../../domain/rest';
 import type { Workout } from '../../domain/schemas';
-import { formatTimer } from '../shared/format';
-import { useWorkoutState } from '../shared/runtime';
-import { useHasPassed } from '../shared/use-has-passed';
+import { formatTimer } from '../common/format';
+import { useWorkoutState } from '../common/runtime';
+import { useHasPassed } from '../common/use-has-passed';
 
 function getRestDeadlineMs(workout: Workout | null): number {
   return getRestEndsAtMs(workout) ?? 0;

@@ -9,7 +9,7 @@ import { useTheme } from '../../components/theme';
 import { WatchItem } from '../../components/watch/watch-item';
 import { WatchScreen } from '../../components/watch/watch-screen';
 import { getExercise } from '../../domain/exercises';
-import { goBack, openSetEditor } from '../shared/navigation';
+import { goBack, openSetEditor } from '../common/navigation';
 import { NextWeightTile } from '../weight/next-weight-tile';
 import { SetRow } from '../workout/set-row';
 import { RestTime } from './rest-status';

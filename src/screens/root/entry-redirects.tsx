@@ -1,6 +1,6 @@
 import { getRunningSet } from '../../domain/workout-queries';
-import { getResumeHref, StackRedirect } from '../shared/navigation';
-import { useWorkoutState } from '../shared/runtime';
+import { getResumeHref, StackRedirect } from '../common/navigation';
+import { useWorkoutState } from '../common/runtime';
 
 /** The target of the complication and the launcher shortcut. */
 export function OpenRedirect() {

@@ -1,5 +1,5 @@
-import { MessageScreen } from '../shared/message-screen';
-import { goBack, resetStack } from '../shared/navigation';
+import { MessageScreen } from '../common/message-screen';
+import { goBack, resetStack } from '../common/navigation';
 
 const HOME_ACTION = { label: 'Go to Home', onPress: () => resetStack('/') };
 

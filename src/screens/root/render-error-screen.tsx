@@ -1,6 +1,6 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 
-import { MessageScreen } from '../shared/message-screen';
+import { MessageScreen } from '../common/message-screen';
 import { AppShell } from './app-shell';
 
 export function RenderErrorScreen({ retry }: ErrorBoundaryProps) {

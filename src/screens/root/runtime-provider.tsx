@@ -3,7 +3,7 @@ import { type PropsWithChildren, useEffect, useState } from 'react';
 
 import { DatabaseError } from '../../storage/database-error';
 import type { AppRuntime } from '../../workout/launch-app';
-import { RuntimeContext } from '../shared/runtime';
+import { RuntimeContext } from '../common/runtime';
 
 function createQueryClient() {
   return new QueryClient({

@@ -4,8 +4,8 @@ import { Notice } from '../../components/notice';
 import { ScreenNoticesContext } from '../../components/screen-notices';
 import { useTheme } from '../../components/theme';
 import { STORAGE_FULL_MESSAGE } from '../../workout/workout-controller';
-import { formatSet } from '../shared/format';
-import { useController, useDisplayUnit, useWorkoutState } from '../shared/runtime';
+import { formatSet } from '../common/format';
+import { useController, useDisplayUnit, useWorkoutState } from '../common/runtime';
 
 export function WorkoutNoticesProvider({ children }: PropsWithChildren) {
   const { isWatch } = useTheme();

@@ -1,6 +1,6 @@
 import type { ExerciseId } from '../../domain/exercises';
 import { NotFoundScreen } from '../root/not-found-screen';
-import { useExerciseParameter } from '../shared/navigation';
+import { useExerciseParameter } from '../common/navigation';
 import { WatchWeightPage } from '../weight/watch-weight-page';
 import { useNextWeightControl } from '../weight/weight-control';
 

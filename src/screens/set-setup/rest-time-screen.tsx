@@ -1,7 +1,7 @@
 import { StepperPage } from '../../components/watch/stepper-page';
 import type { ExerciseId } from '../../domain/exercises';
 import { NotFoundScreen } from '../root/not-found-screen';
-import { goBack, useExerciseParameter } from '../shared/navigation';
+import { goBack, useExerciseParameter } from '../common/navigation';
 import { useRestTimeControl } from './use-set-setup';
 
 function RestTimePage({ exerciseId }: { exerciseId: ExerciseId }) {

@@ -1,6 +1,6 @@
 import { useTheme } from '../../components/theme';
 import { NotFoundScreen } from '../root/not-found-screen';
-import { useExerciseParameter } from '../shared/navigation';
+import { useExerciseParameter } from '../common/navigation';
 import { PhoneSetSetup } from './phone-set-setup';
 import { WatchSetSetup } from './watch-set-setup';
 

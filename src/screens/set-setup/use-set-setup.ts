@@ -1,14 +1,15 @@
 import type { Action } from '../../components/button';
 import type { StepperControl } from '../../components/stepper';
 import { type CountMode, type ExerciseId, getExercise } from '../../domain/exercises';
-import { MAX_REST_SECONDS, MIN_REST_SECONDS, REST_STEP_SECONDS, type WorkoutSet } from '../../domain/schemas';
+import { MAX_REST_SECONDS, MIN_REST_SECONDS, REST_STEP_SECONDS } from '../../domain/limits';
+import type { WorkoutSet } from '../../domain/schemas';
 import { getWeightKg } from '../../domain/weights';
 import { getExerciseSets } from '../../domain/workout-queries';
 import { useRestStatus } from '../rest/rest-status';
-import { formatLoad, formatTimer } from '../shared/format';
-import { useLastPerformances } from '../shared/history-queries';
-import { useWorkoutFlow } from '../shared/navigation';
-import { useController, useEndedSets, usePreference } from '../shared/runtime';
+import { formatLoad, formatTimer } from '../common/format';
+import { useLastPerformances } from '../common/history-queries';
+import { useWorkoutFlow } from '../common/navigation';
+import { useController, useEndedSets, usePreference } from '../common/runtime';
 import { useNextWeightControl, type WeightControl } from '../weight/weight-control';
 
 export function useRestTimeControl(exerciseId: ExerciseId) {

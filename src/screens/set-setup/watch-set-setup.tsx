@@ -10,10 +10,10 @@ import { ValueTile } from '../../components/watch/value-tile';
 import { WatchPage } from '../../components/watch/watch-page';
 import { WatchScreen } from '../../components/watch/watch-screen';
 import type { ExerciseId } from '../../domain/exercises';
-import { COUNT_MODE_OPTIONS } from '../shared/count-modes';
-import { formatSet, joinDetails } from '../shared/format';
-import { getMatchingSet } from '../shared/history-queries';
-import { goBack } from '../shared/navigation';
+import { COUNT_MODE_OPTIONS } from '../common/count-modes';
+import { formatSet, joinDetails } from '../common/format';
+import { getMatchingSet } from '../common/history-queries';
+import { goBack } from '../common/navigation';
 import { NextWeightTile } from '../weight/next-weight-tile';
 import { useSetSetup } from './use-set-setup';
 

@@ -5,7 +5,7 @@ import { Confirmation } from '../../components/confirmation';
 import { ProgressBar } from '../../components/phone/progress-bar';
 import { Sheet } from '../../components/phone/sheet';
 import type { RestorePlan } from '../../transfer/backup-restore';
-import { formatCount } from '../shared/format';
+import { formatCount } from '../common/format';
 import type { TransferModel } from './use-transfer';
 
 function describePlan({ newWorkouts, existingWorkoutCount }: RestorePlan): string {

@@ -7,8 +7,8 @@ import { applyRestore, prepareRestore, type RestorePlan } from '../../transfer/b
 import { exportCsv } from '../../transfer/csv-export';
 import type { ExportReport } from '../../transfer/history-export';
 import type { ProgressListener } from '../../transfer/progress';
-import { formatCount } from '../shared/format';
-import { useRuntime } from '../shared/runtime';
+import { formatCount } from '../common/format';
+import { useRuntime } from '../common/runtime';
 
 type TransferState =
   | { step: 'working'; title: string; fraction: number }

@@ -1,6 +1,6 @@
 import { ValueTile } from '../../components/watch/value-tile';
 import type { ExerciseId } from '../../domain/exercises';
-import { openNextWeight } from '../shared/navigation';
+import { openNextWeight } from '../common/navigation';
 import { useNextWeightControl } from './weight-control';
 
 export function NextWeightTile({

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { MAX_WEIGHT, WEIGHT_RESOLUTION } from '../../domain/schemas';
+import { MAX_WEIGHT, WEIGHT_RESOLUTION } from '../../domain/limits';
 import { type Load, parseWeight, PLATE_STEP } from '../../domain/weights';
 import { createWeightStepper, type WeightControl } from './weight-control';
 

@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useTheme } from '../../components/theme';
 import { StepperPage } from '../../components/watch/stepper-page';
 import { WatchChip } from '../../components/watch/watch-chip';
-import { WEIGHT_RESOLUTION } from '../../domain/schemas';
+import { WEIGHT_RESOLUTION } from '../../domain/limits';
 import { PLATE_STEP } from '../../domain/weights';
-import { goBack } from '../shared/navigation';
+import { goBack } from '../common/navigation';
 import { createWeightStepper, type WeightControl } from './weight-control';
 
 /** A watch has no keypad, so a second step size makes every weight reachable. */

@@ -1,8 +1,9 @@
 import type { StepperControl } from '../../components/stepper';
 import type { ExerciseId } from '../../domain/exercises';
-import { MAX_WEIGHT, type WeightUnit } from '../../domain/schemas';
+import { MAX_WEIGHT } from '../../domain/limits';
+import type { WeightUnit } from '../../domain/schemas';
 import { getDisplayWeight, type Load, stepWeight } from '../../domain/weights';
-import { useController, useDisplayUnit, usePreference } from '../shared/runtime';
+import { useController, useDisplayUnit, usePreference } from '../common/runtime';
 
 export const NO_WEIGHT_TEXT = 'None';
 

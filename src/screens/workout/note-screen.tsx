@@ -6,10 +6,10 @@ import { TextField } from '../../components/text-field';
 import { useTheme } from '../../components/theme';
 import { SwipeBack } from '../../components/watch/swipe-back';
 import { WatchPage } from '../../components/watch/watch-page';
-import { MAX_NOTE_LENGTH } from '../../domain/schemas';
+import { MAX_NOTE_LENGTH } from '../../domain/limits';
 import { MissingWorkoutScreen } from '../root/not-found-screen';
-import { goBack } from '../shared/navigation';
-import { useWorkout } from '../shared/use-workout';
+import { goBack } from '../common/navigation';
+import { useWorkout } from '../common/use-workout';
 
 const DONE_ACTION = { label: 'Done', onPress: goBack };
 

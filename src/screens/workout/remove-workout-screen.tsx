@@ -1,8 +1,8 @@
 import { Confirmation } from '../../components/confirmation';
 import { MissingWorkoutScreen } from '../root/not-found-screen';
-import { goBack, resetStack } from '../shared/navigation';
-import { useController } from '../shared/runtime';
-import { useWorkout } from '../shared/use-workout';
+import { goBack, resetStack } from '../common/navigation';
+import { useController } from '../common/runtime';
+import { useWorkout } from '../common/use-workout';
 
 function describeLoss(setCount: number): string {
   if (setCount === 0) return 'It has no sets.';

@@ -6,8 +6,8 @@ import { ListRow } from '../../components/list-row';
 import { Text, useFontSize } from '../../components/text';
 import { colors, useTheme } from '../../components/theme';
 import type { WorkoutSet } from '../../domain/schemas';
-import { formatSet, joinLabel } from '../shared/format';
-import { useDisplayUnit } from '../shared/runtime';
+import { formatSet, joinLabel } from '../common/format';
+import { useDisplayUnit } from '../common/runtime';
 import { type SetMarker, SetMarkerBadge } from './set-marker';
 
 interface SetRowProps {

@@ -4,9 +4,9 @@ import { Notice } from '../../components/notice';
 import type { Workout } from '../../domain/schemas';
 import { type SaveResult, STORAGE_FULL_MESSAGE } from '../../workout/workout-controller';
 import { ResumeRedirect } from '../root/entry-redirects';
-import { openRemovalConfirmation, getResumeHref, resetStack } from '../shared/navigation';
-import { useController, useWorkoutState } from '../shared/runtime';
-import { useRetainedValue } from '../shared/use-retained-value';
+import { openRemovalConfirmation, getResumeHref, resetStack } from '../common/navigation';
+import { useController, useWorkoutState } from '../common/runtime';
+import { useRetainedValue } from '../common/use-retained-value';
 import { WorkoutView } from './workout-view';
 
 function getSaveNotice(saveResult: SaveResult) {

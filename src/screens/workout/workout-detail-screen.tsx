@@ -1,6 +1,6 @@
 import { MissingWorkoutScreen } from '../root/not-found-screen';
-import { openRemovalConfirmation } from '../shared/navigation';
-import { useWorkout } from '../shared/use-workout';
+import { openRemovalConfirmation } from '../common/navigation';
+import { useWorkout } from '../common/use-workout';
 import { WorkoutView } from './workout-view';
 
 export function WorkoutDetailScreen() {

@@ -12,8 +12,8 @@ import {
   getWholeMinutes,
   getWorkTotal,
   pluralizeNoun,
-} from '../shared/format';
-import { useDisplayUnit } from '../shared/runtime';
+} from '../common/format';
+import { useDisplayUnit } from '../common/runtime';
 
 /** Only a workout that was resumed hours later is this long. */
 const MAX_DISPLAYED_MINUTES = 300;
