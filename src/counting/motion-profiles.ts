@@ -40,6 +40,8 @@ export const THRESHOLD_SCALES: Record<Sensitivity, number> = { high: 0.6, normal
 const ORIENTATION_TOLERANCE_RAD = 0.077;
 /** A straight stroke from rest to rest averages 1 g. Far more is the centripetal acceleration of a swing. */
 const MAX_STRAIGHT_STROKE_G = 1.7;
+/** A fly's arc is about 1.5 times as long as a press. */
+const FLY_AMPLITUDE_M = 0.46;
 
 const PRESS: MotionProfile = {
   ...VERTICAL_SIGNAL,
@@ -82,10 +84,10 @@ function createHorizontalProfile(axis: keyof Vector): MotionProfile {
   return {
     ...defineHorizontalSignal(axis),
     startsWithLift: true,
-    fullAmplitude: 0.46,
+    fullAmplitude: 0.3,
     minForearmTilt: 0,
     maxForearmTilt: 0.3,
-    roughnessPerSpeed: 0.11,
+    roughnessPerSpeed: 0.1,
     // The machine guides the wrist.
     orientationToleranceRad: 0.05,
     maxMeanAccelerationG: MAX_STRAIGHT_STROKE_G,
@@ -99,7 +101,10 @@ const MOTION_PROFILES: Record<ExerciseId, MotionProfile[]> = {
   // An inclined or a flat machine.
   'chest-press': [{ ...PRESS, fullAmplitude: 0.25, minForearmTilt: 0.6 }, createHorizontalProfile('x')],
   // Palms inward on handles or upright pads, or palms down.
-  'pec-deck-fly': [{ ...createHorizontalProfile('z'), maxForearmTilt: 1 }, createHorizontalProfile('y')],
+  'pec-deck-fly': [
+    { ...createHorizontalProfile('z'), fullAmplitude: FLY_AMPLITUDE_M, maxForearmTilt: 1 },
+    { ...createHorizontalProfile('y'), fullAmplitude: FLY_AMPLITUDE_M },
+  ],
   // A bar on a cable or a band sways.
   'lat-pulldown': [
     {
@@ -111,8 +116,11 @@ const MOTION_PROFILES: Record<ExerciseId, MotionProfile[]> = {
       orientationToleranceRad: 0.12,
     },
   ],
-  // The forearm stays near level and tilts less than in a raise.
-  'seated-row': [{ ...RAISE, startsHanging: false, startSpeed: 0.2, maxForearmTilt: 0.3 }],
+  // On a cable the forearm tilts, though less than in a raise. A machine keeps it level.
+  'seated-row': [
+    { ...RAISE, startsHanging: false, startSpeed: 0.2, maxForearmTilt: 0.3 },
+    createHorizontalProfile('x'),
+  ],
   'linear-row': [{ ...PRESS, endsBentOver: true }],
   'overhead-press': [PRESS],
   'lateral-raise': [RAISE, FAST_RAISE],

@@ -37,10 +37,16 @@ const PARTIAL_FIRST_REP_COST = 1.1;
 const PARTIAL_LAST_REP_COST = 1.4;
 /** The same where that half may be the lifter standing up. */
 const BENT_OVER_PARTIAL_LAST_REP_COST = 1.6;
+/** After a slow stroke, drift removal overshoots by up to this fraction of its amplitude, in the other direction. */
+const MAX_OVERSHOOT_FRACTION = 0.65;
 
 /** Returns the run with the higher score, and `first` on a tie. */
 export function selectBetterRun(first: Run | undefined, second: Run | undefined): Run | undefined {
   return !first || (second && second.score > first.score) ? second : first;
+}
+
+function endsWithOvershoot({ recentStrokes: [last, previous] }: Run): boolean {
+  return previous !== undefined && last.amplitude < previous.amplitude * MAX_OVERSHOOT_FRACTION;
 }
 
 /** Finds the highest-scoring run with a beam search. Set-up and racking lower a score, so it leaves them out. */
@@ -81,8 +87,8 @@ export function createRunTracker(profile: MotionProfile): RunTracker {
   function updateBestRuns(run: Run): void {
     if (run.score <= 0) return;
     const endsWithLift = run.recentStrokes[0].direction === run.liftDirection;
-    if (endsWithLift === profile.startsWithLift) partialRun = selectBetterRun(partialRun, run);
-    else liveRun = selectBetterRun(liveRun, run);
+    if (endsWithLift !== profile.startsWithLift) liveRun = selectBetterRun(liveRun, run);
+    else if (!endsWithOvershoot(run)) partialRun = selectBetterRun(partialRun, run);
   }
 
   /** The live run stays extensible at any age, so that a set can continue after a break. */

@@ -50,7 +50,7 @@ export function defineHorizontalSignal(axis: keyof Vector): SignalDefinition {
     // A turning wrist changes the fraction of gravity on this axis.
     getBiasNoise: ({ rotation }) => 0.01 + 200 * rotation * rotation,
   };
-  return { createSignal: (onVelocity) => createVelocitySmoother(model, onVelocity), startSpeed: 0.1 };
+  return { createSignal: (onVelocity) => createVelocitySmoother(model, onVelocity), startSpeed: 0.05 };
 }
 
 function createTiltSignal(onVelocity: VelocityListener): VelocitySignal {

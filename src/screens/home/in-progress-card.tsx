@@ -31,14 +31,8 @@ export function InProgressCard({ workout, today }: { workout: WorkoutInProgress;
       </View>
       {isForgotten ? (
         <View style={layout.row}>
-          <Button label="Save" icon="check" tone="light" onPress={workout.onSave} style={layout.fill} />
-          <Button
-            label="Discard"
-            icon="delete"
-            tone="neutral"
-            onPress={workout.onDiscard}
-            style={layout.fill}
-          />
+          <Button label="Save" tone="light" onPress={workout.onSave} style={layout.fill} />
+          <Button label="Discard" tone="neutral" onPress={workout.onDiscard} style={layout.fill} />
         </View>
       ) : (
         <Button label="Finish workout" icon="finish" tone="neutral" onPress={workout.onFinish} />
