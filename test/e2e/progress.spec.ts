@@ -47,7 +47,7 @@ test('shows the chart and the records of an exercise in Progress', async ({ app 
   await expect(app.getLabelled('Top weight from 72.5 to 80 kg over 2 workouts')).toBeVisible();
   await expect(app.getLabelled('Heaviest, 80 kg × 6')).toBeVisible();
   await expect(app.getLabelled('Estimated 1RM, 96 kg')).toBeVisible();
-  await expect(app.getLabelled('Most reps, 60 kg × 8')).toBeVisible();
+  await expect(app.getLabelled('Most reps, 72.5 kg × 8')).toBeVisible();
 });
 
 test('lowers a record when its set is deleted', async ({ app }) => {

@@ -8,6 +8,8 @@ import { getTotalReps, getVolumeKg } from '../../domain/workout-queries';
 
 dayjs.extend(durationPlugin);
 
+export const NO_BREAK_SPACE = '\u00A0';
+
 type OptionalText = string | false | undefined;
 
 export function joinDetails(...details: OptionalText[]): string {
@@ -89,7 +91,7 @@ export function formatTopSet(sets: SetResult[], unit: WeightUnit): string {
   return formatSet(topSet, unit);
 }
 
-/** "60 kg × 10 · 62.5 kg × 9, 8" */
+/** "60 kg × 10 · 62.5 kg × 9, 8". A line never breaks between a weight and its first set. */
 export function formatSets(sets: SetResult[], unit: WeightUnit): string {
   const groups: { load: string | undefined; reps: number[] }[] = [];
   for (const set of sets) {
@@ -100,7 +102,9 @@ export function formatSets(sets: SetResult[], unit: WeightUnit): string {
   }
   return joinDetails(
     ...groups.map(({ load, reps }) =>
-      load ? `${load} × ${reps.join(', ')}` : `${reps.join(', ')} ${pluralizeNoun('rep', Math.max(...reps))}`,
+      load
+        ? `${load} × `.replaceAll(' ', NO_BREAK_SPACE) + reps.join(', ')
+        : `${reps.join(', ')} ${pluralizeNoun('rep', Math.max(...reps))}`,
     ),
   );
 }

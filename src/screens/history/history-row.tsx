@@ -9,7 +9,14 @@ import { Section } from '../../components/section';
 import { Text } from '../../components/text';
 import { getLocalStartTime } from '../../domain/local-time';
 import { getDurationMs, getExerciseIds, getWorkoutName } from '../../domain/workout-queries';
-import { formatCount, formatDuration, getWholeMinutes, joinDetails, joinLabel } from '../common/format';
+import {
+  formatCount,
+  formatDuration,
+  getWholeMinutes,
+  joinDetails,
+  joinLabel,
+  NO_BREAK_SPACE,
+} from '../common/format';
 import { openWorkoutDetail } from '../common/navigation';
 import { type HistoryRowModel, useHasRecord } from './use-history-rows';
 
@@ -74,7 +81,7 @@ export const WatchHistoryRow = memo(function WatchHistoryRow(row: HistoryRowMode
         </Text>
       )}
       <ListRowContent
-        title={joinDetails(date, `${getWholeMinutes(durationMs)}\u00A0min`)}
+        title={joinDetails(date, `${getWholeMinutes(durationMs)}${NO_BREAK_SPACE}min`)}
         subtitle={counts}
         onPress={onPress}
       />

@@ -84,9 +84,15 @@ export function PhoneRest(model: RestModel) {
       />
       <WeightCard title="Next weight" isCompact field={weightField} />
       <View style={[layout.centeredRow, styles.links]}>
-        {(!isOver || isShort) && <Button {...actions.changeExercise} tone="plain" />}
-        {isOver && <Button {...actions.finish} tone="plain" />}
-        <Button label="Edit set" icon="edit" tone="plain" onPress={() => openSetEditor(set)} />
+        {(!isOver || isShort) && <Button {...actions.changeExercise} tone="plain" style={styles.link} />}
+        {isOver && <Button {...actions.finish} tone="plain" style={styles.link} />}
+        <Button
+          label="Edit set"
+          icon="edit"
+          tone="plain"
+          style={styles.link}
+          onPress={() => openSetEditor(set)}
+        />
       </View>
     </PhoneScreen>
   );
@@ -96,5 +102,6 @@ const styles = StyleSheet.create({
   timer: { flexGrow: 1, justifyContent: 'center', gap: 16 },
   compactTimer: { flexGrow: 1, gap: 8 },
   timerButton: { paddingHorizontal: 30 },
-  links: { flexWrap: 'wrap', marginBottom: -12 },
+  links: { flexWrap: 'wrap', justifyContent: 'space-evenly', marginBottom: -12 },
+  link: { paddingHorizontal: 6 },
 });
