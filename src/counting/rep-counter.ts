@@ -26,8 +26,14 @@ export interface RepCounter {
 const MIN_FINAL_SCORE = 0.39;
 /** The live count cannot be taken back, so it needs more: one clean rep, or two similar ones. */
 const MIN_LIVE_SCORE = 0.72;
-/** A profile about six reps behind another is the wrong one, and is no longer tracked. */
-const MAX_SCORE_DEFICIT = 30;
+/** A profile about three reps behind another is the wrong one, and is no longer tracked. */
+const MAX_SCORE_DEFICIT = 15;
+/** About six reps. From this score only the leading profile is tracked. */
+const DECISIVE_SCORE = 30;
+
+function isOutscored(score: number, bestScore: number): boolean {
+  return bestScore - score > (bestScore < DECISIVE_SCORE ? MAX_SCORE_DEFICIT : 0);
+}
 
 /** Counts the reps of one set from wrist motion. docs/counting.md describes the stages. */
 export function createRepCounter(exerciseId: ExerciseId, sensitivity: Sensitivity): RepCounter {
@@ -36,13 +42,15 @@ export function createRepCounter(exerciseId: ExerciseId, sensitivity: Sensitivit
 
   const channels = getMotionProfiles(exerciseId, sensitivity).map((profile) => {
     const tracker = createRunTracker(profile);
-    const onStroke = (stroke: Stroke) => {
-      if (liveCount.getBestScore() - (tracker.getLiveRun()?.score ?? 0) > MAX_SCORE_DEFICIT) return;
+    const channel = { signal: profile, isDisabled: false, onStroke: handleStroke, tracker };
+    function handleStroke(stroke: Stroke): void {
+      channel.isDisabled = isOutscored(tracker.getLiveRun()?.score ?? 0, liveCount.getBestScore());
+      if (channel.isDisabled) return;
       tracker.addStroke(stroke);
       const run = tracker.getLiveRun();
       if (run) liveCount.addRun(run);
-    };
-    return { signal: profile, onStroke, tracker };
+    }
+    return channel;
   });
   const pipeline = createStrokePipeline(channels);
 

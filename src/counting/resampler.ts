@@ -18,39 +18,45 @@ export function createResampler(onMean: MeanListener): (sample: MotionSample) =>
   let previousX = 0;
   let previousY = 0;
   let previousZ = 0;
-  let meanX = 0;
-  let meanY = 0;
-  let meanZ = 0;
+  // Twice the area under each axis since the interval began, in g·ms.
+  let areaX = 0;
+  let areaY = 0;
+  let areaZ = 0;
 
-  /** Adds the trapezoid between the previous point and this one to the means. */
-  function addPoint(timeMs: number, x: number, y: number, z: number): void {
-    const weight = (timeMs - previousMs) / (2 * FRAME_MS);
-    meanX += (previousX + x) * weight;
-    meanY += (previousY + y) * weight;
-    meanZ += (previousZ + z) * weight;
-    previousMs = timeMs;
+  /** Ends the interval at `endMs`, on the line from the previous point to `sample`. */
+  function endInterval(endMs: number, { t, ax, ay, az }: MotionSample): void {
+    const durationMs = endMs - previousMs;
+    const fraction = durationMs / (t - previousMs);
+    const x = previousX + (ax - previousX) * fraction;
+    const y = previousY + (ay - previousY) * fraction;
+    const z = previousZ + (az - previousZ) * fraction;
+    onMean(
+      endMs,
+      (areaX + (previousX + x) * durationMs) / (2 * FRAME_MS),
+      (areaY + (previousY + y) * durationMs) / (2 * FRAME_MS),
+      (areaZ + (previousZ + z) * durationMs) / (2 * FRAME_MS),
+    );
+    areaX = areaY = areaZ = 0;
+    previousMs = endMs;
     previousX = x;
     previousY = y;
     previousZ = z;
   }
 
-  return ({ t, ax, ay, az }) => {
+  return (sample) => {
+    const { t, ax, ay, az } = sample;
     if (intervalEndMs === undefined) {
       previousMs = t;
       intervalEndMs = t + FRAME_MS;
     }
-    while (t >= intervalEndMs) {
-      const fraction = (intervalEndMs - previousMs) / (t - previousMs);
-      addPoint(
-        intervalEndMs,
-        previousX + (ax - previousX) * fraction,
-        previousY + (ay - previousY) * fraction,
-        previousZ + (az - previousZ) * fraction,
-      );
-      onMean(intervalEndMs, meanX, meanY, meanZ);
-      meanX = meanY = meanZ = 0;
-      intervalEndMs += FRAME_MS;
-    }
-    addPoint(t, ax, ay, az);
+    for (; t >= intervalEndMs; intervalEndMs += FRAME_MS) endInterval(intervalEndMs, sample);
+    const durationMs = t - previousMs;
+    areaX += (previousX + ax) * durationMs;
+    areaY += (previousY + ay) * durationMs;
+    areaZ += (previousZ + az) * durationMs;
+    previousMs = t;
+    previousX = ax;
+    previousY = ay;
+    previousZ = az;
   };
 }

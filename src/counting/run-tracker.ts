@@ -98,10 +98,11 @@ export function createRunTracker(profile: MotionProfile): RunTracker {
   }
 
   function findBestExtension(runs: Run[], candidate: Candidate): Run | undefined {
-    return runs
-      .filter((run) => canExtendRun(run, candidate.stroke))
-      .map((run) => extendRun(run, candidate))
-      .reduce(selectBetterRun, undefined);
+    return runs.reduce<Run | undefined>(
+      (best, run) =>
+        canExtendRun(run, candidate.stroke) ? selectBetterRun(best, extendRun(run, candidate)) : best,
+      undefined,
+    );
   }
 
   function addCandidate(candidate: Candidate): void {

@@ -52,6 +52,7 @@ export function createStrokeDetector(
     firstFrame = frame;
     direction = velocity > 0 ? 1 : -1;
     peakSpeed = speedSum = squaredSpeedSum = timeSum = roughnessSum = xSum = ySum = zSum = 0;
+    extendStroke(velocity * direction, frame);
   }
 
   function extendStroke(speed: number, frame: Frame): void {
@@ -95,11 +96,14 @@ export function createStrokeDetector(
   return {
     addVelocity(velocity, frame) {
       lastFrame = frame;
-      const speed = velocity * direction;
-      if (firstFrame && (speed < minSpeed || speed < peakSpeed * END_FRACTION_OF_PEAK_SPEED)) endStroke();
+      if (firstFrame) {
+        const speed = velocity * direction;
+        if (speed >= minSpeed && speed >= peakSpeed * END_FRACTION_OF_PEAK_SPEED)
+          return extendStroke(speed, frame);
+        endStroke();
+      }
       const isMoving = velocity > startSpeed || velocity < -startSpeed;
-      if (!firstFrame && isMoving && frame.timeMs >= IGNORED_START_MS) startStroke(velocity, frame);
-      if (firstFrame) extendStroke(velocity * direction, frame);
+      if (isMoving && frame.timeMs >= IGNORED_START_MS) startStroke(velocity, frame);
     },
     flush: endStroke,
   };

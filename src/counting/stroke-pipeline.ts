@@ -6,6 +6,8 @@ import type { SignalDefinition } from './velocity-signals';
 
 interface StrokeChannel {
   signal: SignalDefinition;
+  /** While this is set, the channel's signal is not computed. */
+  isDisabled?: boolean;
   onStroke(stroke: Stroke): void;
 }
 
@@ -52,13 +54,17 @@ export function createStrokePipeline(channels: StrokeChannel[]): StrokePipeline 
 
 /** Resampler → frame filter → for each channel: velocity signal → stroke detector. */
 function connectStages(channels: StrokeChannel[]): StrokePipeline {
-  const branches = channels.map(({ signal, onStroke }) => {
+  const branches = channels.map((channel) => {
+    const { signal, onStroke } = channel;
     const detector = createStrokeDetector(signal.startSpeed, onStroke);
-    return { velocitySignal: signal.createSignal(detector.addVelocity), detector };
+    return { channel, velocitySignal: signal.createSignal(detector.addVelocity), detector };
   });
   const filterFrame = createFrameFilter((frame) => {
     // Indexed, because creating an iterator for every frame is slow on Hermes.
-    for (let index = 0; index < branches.length; index += 1) branches[index]?.velocitySignal.addFrame(frame);
+    for (let index = 0; index < branches.length; index += 1) {
+      const branch = branches[index];
+      if (branch && !branch.channel.isDisabled) branch.velocitySignal.addFrame(frame);
+    }
   });
   return {
     addSample: createResampler(filterFrame),

@@ -2,6 +2,9 @@ import type { MotionProfile } from './motion-profiles';
 import type { Direction, Stroke } from './stroke-detector';
 import { getDistance } from './vector';
 
+// Hermes looks up the global `Math` again on every call.
+const { abs, log, max, min } = Math;
+
 // A run's score is the evidence, in points, that its strokes are reps. Each stroke after the first earns
 // the rewards below, less a cost for each way in which it differs from a rep.
 
@@ -84,8 +87,8 @@ export interface StrokeHistory {
 /** Returns undefined for a stroke that cannot belong to a rep of `profile`. */
 export function createCandidate(stroke: Stroke, profile: MotionProfile): Candidate | undefined {
   const { fullAmplitude } = profile;
-  const forearmTilt = Math.abs(stroke.meanOrientation.x);
-  const tiltError = Math.max(0, profile.minForearmTilt - forearmTilt, forearmTilt - profile.maxForearmTilt);
+  const forearmTilt = abs(stroke.meanOrientation.x);
+  const tiltError = max(0, profile.minForearmTilt - forearmTilt, forearmTilt - profile.maxForearmTilt);
   if (
     stroke.amplitude < fullAmplitude * MIN_AMPLITUDE_FRACTION ||
     stroke.meanAccelerationG > profile.maxMeanAccelerationG ||
@@ -99,7 +102,7 @@ export function createCandidate(stroke: Stroke, profile: MotionProfile): Candida
     PROFILE_COSTS.brevity * getLogShortfall(stroke.endMs - stroke.startMs, MIN_CONTROLLED_STROKE_MS) +
     PROFILE_COSTS.forearmTilt * tiltError;
   const expectedRoughnessG = profile.roughnessPerSpeed * (stroke.meanSpeed + TREMOR_SPEED);
-  return { stroke, profileCost, roughnessCost: Math.max(0, stroke.meanRoughnessG / expectedRoughnessG - 1) };
+  return { stroke, profileCost, roughnessCost: max(0, stroke.meanRoughnessG / expectedRoughnessG - 1) };
 }
 
 /** Whether `stroke` follows `repeated`, the last stroke of its direction, as one step follows another. */
@@ -117,7 +120,7 @@ export function scoreFirstStroke(
 ): number {
   // A lift moves x away from its hanging value, whichever sign that has.
   const hangingTilt = -stroke.direction * stroke.startOrientation.x;
-  const raisedStart = profile.startsHanging ? Math.max(0, MIN_HANGING_TILT - hangingTilt) : 0;
+  const raisedStart = profile.startsHanging ? max(0, MIN_HANGING_TILT - hangingTilt) : 0;
   return -profileCost - roughnessCost - PROFILE_COSTS.raisedStart * raisedStart;
 }
 
@@ -128,9 +131,9 @@ export function scoreNextStroke(
   profile: MotionProfile,
 ): number {
   const [opposite, repeated, earlierOpposite, earlierRepeated] = recentStrokes;
-  const pauseSeconds = Math.max(0, stroke.startMs - opposite.endMs - TURNAROUND_MS) / 1000;
+  const pauseSeconds = max(0, stroke.startMs - opposite.endMs - TURNAROUND_MS) / 1000;
   const reversalScore =
-    REVERSAL_REWARD - profileCost - Math.min(MAX_PAUSE_COST, REVERSAL_COSTS.pause * pauseSeconds);
+    REVERSAL_REWARD - profileCost - min(MAX_PAUSE_COST, REVERSAL_COSTS.pause * pauseSeconds);
   const formCost =
     roughnessCost +
     REVERSAL_COSTS.amplitude * getLogDistance(stroke.amplitude, opposite.amplitude) +
@@ -141,7 +144,7 @@ export function scoreNextStroke(
   const getCost = (earlier: Stroke) =>
     getDifferenceCost(stroke, earlier, profile) - (canGrind ? getFatigueDiscount(stroke, earlier) : 0);
   // Matching either of the last two reps keeps one odd rep from costing twice.
-  const differenceCost = Math.min(getCost(repeated), earlierRepeated ? getCost(earlierRepeated) : Infinity);
+  const differenceCost = min(getCost(repeated), earlierRepeated ? getCost(earlierRepeated) : Infinity);
   const rhythmChange = earlierOpposite
     ? getLogDistance(stroke.centerMs - opposite.centerMs, repeated.centerMs - earlierOpposite.centerMs)
     : 0;
@@ -155,7 +158,7 @@ function getDifferenceCost(first: Stroke, second: Stroke, profile: MotionProfile
       getDistance(first.meanOrientation, second.meanOrientation) +
       getDistance(first.endOrientation, second.endOrientation)) /
     3;
-  const orientationChange = Math.min(first.orientationChange, second.orientationChange);
+  const orientationChange = min(first.orientationChange, second.orientationChange);
   const orientationToleranceRad =
     profile.orientationToleranceRad * (1 + TOLERANCE_PER_RADIAN * orientationChange);
   return (
@@ -171,13 +174,13 @@ function getDifferenceCost(first: Stroke, second: Stroke, profile: MotionProfile
 function getFatigueDiscount(lift: Stroke, earlier: Stroke): number {
   const slowdown =
     getLogShortfall(lift.meanSpeed, earlier.meanSpeed) - getLogShortfall(lift.amplitude, earlier.amplitude);
-  return FATIGUE_DISCOUNT_FRACTION * REPETITION_COSTS.speed * Math.max(0, slowdown);
+  return FATIGUE_DISCOUNT_FRACTION * REPETITION_COSTS.speed * max(0, slowdown);
 }
 
 function getLogDistance(first: number, second: number): number {
-  return Math.abs(Math.log(first / second));
+  return abs(log(first / second));
 }
 
 function getLogShortfall(value: number, minimum: number): number {
-  return value < minimum ? Math.log(minimum / value) : 0;
+  return value < minimum ? log(minimum / value) : 0;
 }

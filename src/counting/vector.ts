@@ -5,8 +5,11 @@ export interface Vector {
   z: number;
 }
 
+// Hermes looks up the global `Math` again on every call.
+const { sqrt } = Math;
+
 export function getLength(x: number, y: number, z: number): number {
-  return Math.sqrt(x * x + y * y + z * z);
+  return sqrt(x * x + y * y + z * z);
 }
 
 export function getUnitVector({ x, y, z }: Vector): Vector {

@@ -53,12 +53,18 @@ export function defineHorizontalSignal(axis: keyof Vector): SignalDefinition {
   return { createSignal: (onVelocity) => createVelocitySmoother(model, onVelocity), startSpeed: 0.05 };
 }
 
+/** Comparisons, because `Math.min` and `Math.max` are slow native calls on Hermes. */
+function clampTilt(tiltG: number): number {
+  if (tiltG > MAX_TILT_G) return MAX_TILT_G;
+  return tiltG < -MAX_TILT_G ? -MAX_TILT_G : tiltG;
+}
+
 function createTiltSignal(onVelocity: VelocityListener): VelocitySignal {
   let firstPassG: number | undefined;
   let secondPassG: number | undefined;
   return {
     addFrame(frame) {
-      const tiltG = Math.max(-MAX_TILT_G, Math.min(MAX_TILT_G, frame.x));
+      const tiltG = clampTilt(frame.x);
       firstPassG ??= tiltG;
       secondPassG ??= tiltG;
       firstPassG += (tiltG - firstPassG) * TILT_GAIN;
