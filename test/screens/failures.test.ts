@@ -104,6 +104,15 @@ describe.each(DISPLAYS)('on a $shape', (display) => {
   });
 
   describe('a link', () => {
+    it('to an unknown workout shows "Workout not found" again after History has changed', async () => {
+      await createAppFixture(display, { ...STORED_DATA, initialUrl: '/history/unknown' });
+      await pressButtons('Go to Home', 'Finish workout', 'Save');
+
+      await openLink('/history/unknown');
+
+      expect(getHeading('Workout not found')).toBeVisible();
+    });
+
     describe.each([
       { initialUrl: '/unknown', expectedHeading: 'Nothing here' },
       { initialUrl: '/setup/unknown', expectedHeading: 'Nothing here' },

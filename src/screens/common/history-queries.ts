@@ -10,16 +10,17 @@ import { useRuntime } from './runtime';
 
 export const LOCAL_DATE_FORMAT = 'YYYY-MM-DD';
 
-/**
- * Reads from History; the result is undefined while loading. Each commit invalidates every query, and
- * one on a covered screen runs again only when that screen is shown.
- */
-export function useHistoryQuery<Result>(
-  queryKey: unknown[],
-  read: (history: HistoryStore) => Promise<Result>,
-) {
+type ReadHistory<Result> = (history: HistoryStore) => Promise<Result>;
+
+/** Each commit invalidates every query, and one on a covered screen runs again only when that screen is shown. */
+export function useHistoryQueryState<Result>(queryKey: unknown[], read: ReadHistory<Result>) {
   const { history } = useRuntime();
-  return useQuery({ queryKey, queryFn: () => read(history), subscribed: useIsFocused() }).data;
+  return useQuery({ queryKey, queryFn: () => read(history), subscribed: useIsFocused() });
+}
+
+/** Reads from History. The result is undefined until the first read ends. */
+export function useHistoryQuery<Result>(queryKey: unknown[], read: ReadHistory<Result>) {
+  return useHistoryQueryState(queryKey, read).data;
 }
 
 export function useLastPerformances() {

@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 
 import type { Workout } from '../../domain/schemas';
 import { applyWorkoutEdit, type WorkoutEdit } from '../../domain/workout-edits';
-import { useHistoryQuery } from './history-queries';
+import { useHistoryQueryState } from './history-queries';
 import { useController, useWorkoutState } from './runtime';
 import { useRetainedValue } from './use-retained-value';
 
@@ -17,8 +17,8 @@ export function useWorkout() {
   const activeWorkout = useWorkoutState((state) =>
     state.activeWorkout?.id === workoutId ? state.activeWorkout : null,
   );
-  const savedWorkout = useHistoryQuery(queryKey, (history) => history.getWorkout(workoutId));
-  const workout = useRetainedValue(activeWorkout ?? savedWorkout);
+  const savedQuery = useHistoryQueryState(queryKey, (history) => history.getWorkout(workoutId));
+  const workout = useRetainedValue(activeWorkout ?? savedQuery.data);
 
   /** Shows an edit of a saved workout at once, so that a stepper keeps up, and reverts it if the write fails. */
   async function editWorkout(edit: WorkoutEdit) {
@@ -28,6 +28,5 @@ export function useWorkout() {
     if (!isWritten) await queryClient.invalidateQueries({ queryKey });
   }
 
-  const isLoading = savedWorkout === undefined || queryClient.getQueryState(queryKey)?.isInvalidated === true;
-  return { workout, isLoading, editWorkout };
+  return { workout, isLoading: savedQuery.data === undefined || savedQuery.isFetching, editWorkout };
 }
