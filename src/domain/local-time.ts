@@ -5,6 +5,8 @@ import { MINUTE_MS } from './durations';
 
 dayjs.extend(utcPlugin);
 
+export const LOCAL_DATE_FORMAT = 'YYYY-MM-DD';
+
 /** A moment, with the UTC offset that applied where it happened. */
 export interface LocalStart {
   startedAt: string;

@@ -1,4 +1,4 @@
-import { getLocalTime } from '../domain/local-time';
+import { getLocalTime, LOCAL_DATE_FORMAT } from '../domain/local-time';
 import type { Workout } from '../domain/schemas';
 import { getEndedSets } from '../domain/workout-queries';
 import type { Clock } from '../services/clock';
@@ -74,7 +74,7 @@ export async function exportHistory(
     onProgress(1);
   }
 
-  const localDate = getLocalTime(clock.getNowMs(), clock.getUtcOffsetMinutes()).format('YYYY-MM-DD');
+  const localDate = getLocalTime(clock.getNowMs(), clock.getUtcOffsetMinutes()).format(LOCAL_DATE_FORMAT);
   await fileSharing.shareFile({
     name: `${format.baseName}-${localDate}.${format.extension}`,
     mimeType: format.mimeType,

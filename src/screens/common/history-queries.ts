@@ -2,13 +2,12 @@ import { useQuery } from '@tanstack/react-query';
 import type { Dayjs } from 'dayjs';
 import { useIsFocused } from 'expo-router';
 
+import { LOCAL_DATE_FORMAT } from '../../domain/local-time';
 import { findRecordSetIds } from '../../domain/records';
 import type { WorkoutSet } from '../../domain/schemas';
 import { getExerciseIds } from '../../domain/workout-queries';
 import type { HistoryStore } from '../../storage/history-store';
 import { useRuntime } from './runtime';
-
-export const LOCAL_DATE_FORMAT = 'YYYY-MM-DD';
 
 type ReadHistory<Result> = (history: HistoryStore) => Promise<Result>;
 

@@ -7,10 +7,10 @@ import { Numeral } from '../../components/numeral';
 import { Card } from '../../components/phone/card';
 import { Text } from '../../components/text';
 import { colors, useTheme } from '../../components/theme';
-import { getWeekStart } from '../../domain/local-time';
+import { getWeekStart, LOCAL_DATE_FORMAT } from '../../domain/local-time';
 import type { DayTotals } from '../../storage/history-store';
 import { formatCount, joinDetails } from '../common/format';
-import { LOCAL_DATE_FORMAT, useDayTotals } from '../common/history-queries';
+import { useDayTotals } from '../common/history-queries';
 
 function formatWeekTotals(days: DayTotals[]): string {
   if (days.length === 0) return 'No workouts';
